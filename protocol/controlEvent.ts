@@ -1,0 +1,32 @@
+import * as v from 'valibot';
+import {
+  counterSchema,
+  identifierSchema,
+  timestampSchema,
+} from './fieldSchemas';
+
+export const controlEventSchema = v.object({
+  type: v.picklist(['start', 'pause', 'reset', 'lap', 'skip', 'config']),
+  /** The relay overwrites this with the sender's joined `deviceId`. */
+  byDeviceId: identifierSchema,
+  sentAtHostMs: timestampSchema,
+  baseVersion: v.pipe(v.number(), v.safeInteger()),
+  /** Idempotency key, unchanged across resends. */
+  eventId: v.optional(identifierSchema),
+  /** The run in which the user tapped. */
+  runId: v.optional(counterSchema),
+  /** For `skip`: the phase in which the user tapped. */
+  phaseIndex: v.optional(counterSchema),
+  /** For `config`, which only the host may issue. */
+  guestsCanControl: v.optional(v.boolean()),
+});
+export type ControlEvent = v.InferOutput<typeof controlEventSchema>;
+export type ControlType = ControlEvent['type'];
+
+export const REFUSAL_REASONS = [
+  'not-allowed',
+  'not-running',
+  'lap-limit',
+  'run-ended',
+] as const;
+export type RefusalReason = (typeof REFUSAL_REASONS)[number];

@@ -1,0 +1,110 @@
+import type { CueKind } from '../timer/cues';
+import type { OpenSocket } from './realtime';
+import type { Cancel, Scheduler, TimeSource } from './time';
+
+export interface Visibility {
+  isForeground(): boolean;
+  onChange(listener: (isForeground: boolean) => void): Cancel;
+  /** Whether timers and sound keep working in the background, as in a hidden tab. */
+  supportsBackgroundAlerts: boolean;
+}
+
+export interface RandomSource {
+  /** Cryptographically secure. */
+  getBytes(byteCount: number): Uint8Array;
+}
+
+export interface DeviceIdentity {
+  createDeviceId(): string;
+  /** A per-installation value that is mixed with the `deviceId` for the default name. */
+  readNameSeed(): Promise<string>;
+}
+
+/** Every method rejects when the underlying store fails. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+  /** Reports writes by other tabs. Absent where the store has a single writer. */
+  onExternalChange?(listener: (key: string) => void): Cancel;
+}
+
+export interface SoundPlayer {
+  /** Makes the cue audible in `delayMs`. Cancelling does not stop a cue that has begun. */
+  scheduleCue(kind: CueKind, delayMs: number): Cancel;
+  /** Present where sound needs a user gesture first. */
+  autoplayPolicy?: {
+    isBlocked(): boolean;
+    onChange(listener: () => void): Cancel;
+  };
+}
+
+export interface Haptics {
+  playCue(kind: CueKind): void;
+}
+
+export interface WakeLock {
+  /** Keeps the screen on until the result is called. One holder at a time. */
+  acquire(): Cancel;
+}
+
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+/** A dialog that the user dismisses resolves. A failure rejects. */
+export interface Sharing {
+  copyText(text: string): Promise<void>;
+  /** Opens the system share dialog. Absent where there is none. */
+  shareText?(text: string): Promise<void>;
+  /** A download in browsers; the share dialog on phones. */
+  exportFile(file: TextFile): Promise<void>;
+}
+
+export interface KeyPress {
+  /** Lower-case `KeyboardEvent.key`. */
+  key: string;
+  inputTimestampMs: number;
+}
+
+/** Features of a browser window. */
+export interface AppWindow {
+  /** Null restores the default title. */
+  setTitle(title: string | null): void;
+  /** `onExit` is called when the user leaves full screen through the browser. */
+  enterFullScreen(onExit: () => void): Cancel;
+  /** Reports presses of `keys` that no focused control or dialog consumes. */
+  onShortcut(
+    keys: readonly string[],
+    listener: (press: KeyPress) => void,
+  ): Cancel;
+  /** Reports pointer movement and key presses. */
+  onActivity(listener: () => void): Cancel;
+}
+
+export interface DeepLinks {
+  prefixes: string[];
+  getInitialURL?(): Promise<string | null>;
+}
+
+/** Everything platform-specific. An entry point passes one of these to `App`. */
+export interface Services {
+  timeSource: TimeSource;
+  scheduler: Scheduler;
+  visibility: Visibility;
+  random: RandomSource;
+  identity: DeviceIdentity;
+  storage: KeyValueStorage;
+  openSocket: OpenSocket;
+  /** The server's http(s) origin, used in links unless the relay names a public one. */
+  serverOrigin: string;
+  sound: SoundPlayer;
+  haptics: Haptics;
+  wakeLock: WakeLock;
+  sharing: Sharing;
+  deepLinks?: DeepLinks;
+  appWindow?: AppWindow;
+}
