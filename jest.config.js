@@ -17,6 +17,8 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // Global lookups are slow in Jest's sandbox, and the simulations make millions.
+      sandboxInjectedGlobals: ['Math', 'Infinity'],
       testMatch: ['<rootDir>/test/{unit,backend,session}/**/*.test.ts'],
     },
     {

@@ -61,6 +61,13 @@ export const pongSchema = v.object({
   to: v.optional(identifierSchema),
   /** Echo of the ping's `relayPingTime`. */
   relayPingTime: v.optional(timestampSchema),
+  /** The host's own estimate of its clock minus the relay's, at `hostTime`. */
+  hostLink: v.optional(
+    v.object({
+      offsetMs: timestampSchema,
+      rate: v.pipe(v.number(), v.minValue(-1e-3), v.maxValue(1e-3)),
+    }),
+  ),
   epoch: v.optional(counterSchema),
   version: v.optional(counterSchema),
 });

@@ -15,10 +15,8 @@ export const controlEventSchema = v.object({
   eventId: v.optional(identifierSchema),
   /** The run in which the user tapped. */
   runId: v.optional(counterSchema),
-  /** For `skip`: the phase in which the user tapped. */
-  phaseIndex: v.optional(counterSchema),
-  /** For `config`, which only the host may issue. */
-  guestsCanControl: v.optional(v.boolean()),
+  /** For `skip`: the start of the phase in which the user tapped. */
+  phaseStartMs: v.optional(counterSchema),
 });
 export type ControlEvent = v.InferOutput<typeof controlEventSchema>;
 export type ControlType = ControlEvent['type'];

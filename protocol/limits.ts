@@ -30,4 +30,4 @@ export const MAX_CODE_UNITS_PER_GRAPHEME = 16;
 export const MAX_HOST_FRAME_BYTES = 256 * 1024;
 export const MAX_GUEST_FRAME_BYTES = 2 * 1024;
 
-export const HEARTBEAT_INTERVAL_MS = 5000;
+export const HEARTBEAT_INTERVAL_MS = 4000;

@@ -47,13 +47,15 @@ const senderEntries = { from: identifierSchema };
 const relayMessageSchema = v.variant('type', [
   v.object({
     type: v.literal('presence'),
-    /** Host first. Omitted from an update that leaves the list unchanged. */
+    /** Host first. Omitted from an update that leaves a full list unchanged. */
     participants: v.optional(
       v.pipe(v.array(participantSchema), v.maxLength(MAX_PRESENCE_LIST_LENGTH)),
     ),
     count: counterSchema,
     hostTag: identifierSchema,
     hostConnected: v.boolean(),
+    /** False while an earlier claimant of the same code receives the newcomers. */
+    acceptsNewcomers: v.boolean(),
     /** Origin for shared links. Sent in the reply to `join`, if configured. */
     publicUrl: v.optional(v.pipe(v.string(), v.regex(/^https?:\/\/[^\s/]+$/))),
   }),

@@ -98,7 +98,7 @@ export const sessionStateSchema = v.pipe(
     ...timerSetupEntries,
     code: codeSchema,
     status: v.picklist(['idle', 'running', 'paused', 'finished']),
-    /** Host time of the latest start, skip or finish. */
+    /** Host time of the creation, or of the latest start, skip, reset or finish. */
     anchorMs: timestampSchema,
     /** Elapsed time at `anchorMs` while running; the elapsed time otherwise. */
     accumulatedMs: counterSchema,

@@ -1,0 +1,12 @@
+import type { TimerMode } from '../../protocol/sessionState';
+
+/** These modes show elapsed time and record laps. */
+export function isCountUpMode(mode: TimerMode): boolean {
+  'worklet';
+  return mode === 'stopwatch' || mode === 'lap';
+}
+
+/** These modes name their phases and allow a skip. */
+export function isMultiPhaseMode(mode: TimerMode): boolean {
+  return mode === 'interval' || mode === 'pomodoro';
+}

@@ -1,0 +1,20 @@
+import type { RandomSource } from '../types/services';
+
+export function generateHexId(
+  random: RandomSource,
+  byteCount: number = 8,
+): string {
+  return Array.from(random.getBytes(byteCount), byte =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
+}
+
+/** Shortens `delayMs` by up to `fraction`, so that a crowd does not act in lockstep. */
+export function applyJitter(
+  random: RandomSource,
+  delayMs: number,
+  fraction: number,
+): number {
+  const [byte = 0] = random.getBytes(1);
+  return delayMs * (1 - (fraction * byte) / 255);
+}
