@@ -1,0 +1,39 @@
+import type { Participant, RelayMessage } from '../../protocol/relayMessages';
+import type { Room } from './room';
+
+/** A serialised message, in whichever form the transport writes fastest. */
+export type Frame = string | Uint8Array;
+
+/** One socket, as the room logic sees it. */
+export interface Connection {
+  /** The key under which per-address limits count this socket. */
+  readonly address: string;
+  /** Set by a successful `join`. */
+  member: Member | null;
+  send(frame: Frame): void;
+  close(): void;
+}
+
+export interface Member {
+  /** The `from` and `to` of routed messages. */
+  readonly connectionId: string;
+  readonly clientId: string | undefined;
+  readonly connection: Connection;
+  readonly participant: Participant;
+  readonly room: Room;
+  /** For a host: forwarded pings and controls that it has not answered yet. */
+  unansweredCount: number;
+}
+
+/** The I/O that the room logic depends on. */
+export interface RelayEnvironment {
+  /** Unique to this process, so that clients can detect a restart. */
+  relayId: string;
+  publicUrl?: string;
+  /** Monotonic. */
+  getNowMs(): number;
+  setTimer(callback: () => void, delayMs: number): () => void;
+  encodeMessage(message: RelayMessage): Frame;
+  /** One-way; the result is disclosed to guests. */
+  hashSecret(secret: string): string;
+}

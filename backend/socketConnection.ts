@@ -1,0 +1,101 @@
+import type { Duplex } from 'node:stream';
+import { WebSocket } from 'ws';
+import { parseClientMessage } from '../protocol/clientMessages';
+import {
+  HEARTBEAT_INTERVAL_MS,
+  MAX_GUEST_FRAME_BYTES,
+} from '../protocol/limits';
+import { chargeMessage, createMessageBucket } from './limits/messageRate';
+import type { Connection, Frame, Member } from './rooms/connection';
+import type { Relay } from './rooms/relay';
+
+const MAX_BUFFERED_BYTES = 1024 * 1024;
+const MAX_UNANSWERED_PING_COUNT = 2;
+const CLOSE_POLICY_VIOLATION = 1008;
+const TEXT_FRAME = { binary: false };
+
+/** Connects one WebSocket to the relay and enforces the per-socket limits. */
+export class SocketConnection implements Connection {
+  member: Member | null = null;
+  private readonly messageBucket = createMessageBucket();
+  private unansweredPingCount = 0;
+
+  constructor(
+    private readonly socket: WebSocket,
+    private readonly stream: Duplex,
+    readonly address: string,
+    private readonly relay: Relay,
+  ) {}
+
+  start(): void {
+    const heartbeatTimer = setInterval(
+      () => this.checkLiveness(),
+      HEARTBEAT_INTERVAL_MS,
+    );
+    // With the default binaryType, ws delivers each message as one Buffer.
+    this.socket.on('message', (frame: Buffer) => this.handleFrame(frame));
+    this.socket.on('ping', () => this.chargePing());
+    this.socket.on('pong', () => {
+      this.unansweredPingCount = 0;
+    });
+    this.socket.on('close', () => {
+      clearInterval(heartbeatTimer);
+      this.relay.removeConnection(this);
+    });
+    this.relay.sendHeartbeat(this);
+  }
+
+  send(frame: Frame): void {
+    if (this.socket.bufferedAmount <= MAX_BUFFERED_BYTES) {
+      this.socket.send(frame, TEXT_FRAME);
+    } else if (!this.isHost) {
+      // A slow host only loses the frame: its guests cause the backlog, and they retry.
+      this.socket.terminate();
+    }
+  }
+
+  close(): void {
+    this.socket.close(CLOSE_POLICY_VIOLATION);
+  }
+
+  private get isHost(): boolean {
+    return this.member?.participant.role === 'host';
+  }
+
+  private handleFrame(frame: Buffer): void {
+    if (this.socket.readyState !== WebSocket.OPEN) {
+      return;
+    }
+    if (frame.length > MAX_GUEST_FRAME_BYTES && !this.isHost) {
+      this.relay.refuseConnection(this, 'frame-too-large');
+      return;
+    }
+    const message = parseClientMessage(frame.toString());
+    if (chargeMessage(this.messageBucket, this.member, message)) {
+      this.relay.handleMessage(this, message);
+    } else {
+      this.relay.refuseConnection(this, 'rate-limited');
+    }
+  }
+
+  /** ws answers each protocol ping, so pings count toward the message rate. */
+  private chargePing(): void {
+    if (!this.messageBucket.tryRemoveTokens(1)) {
+      this.socket.terminate();
+    }
+  }
+
+  private checkLiveness(): void {
+    if (this.unansweredPingCount >= MAX_UNANSWERED_PING_COUNT) {
+      this.socket.terminate();
+      return;
+    }
+    this.unansweredPingCount += 1;
+    // Clients answer protocol pings but cannot observe them, so they also get a
+    // heartbeat message. Corking writes both frames in one system call.
+    this.stream.cork();
+    this.socket.ping();
+    this.relay.sendHeartbeat(this);
+    this.stream.uncork();
+  }
+}
