@@ -1,0 +1,28 @@
+import { generateSessionCode } from '../../../../protocol/sessionCode';
+import { createRun, type SessionOptions } from '../../../timer/run';
+import type { RecoveryRecord } from '../../../types/records';
+import { generateHexId } from '../../../utils/random';
+import type { SessionContext } from '../sessionContext';
+
+const HOST_KEY_BYTE_COUNT = 16;
+
+export function createRecoveryRecord(
+  { random, timeSource, profile }: SessionContext,
+  options: SessionOptions,
+): RecoveryRecord {
+  const wallMs = timeSource.readWallMs();
+  return {
+    id: generateHexId(random),
+    run: createRun(
+      options,
+      generateSessionCode(random.getBytes),
+      profile.deviceId,
+      wallMs,
+    ),
+    appliedEventIds: [],
+    hostKey: generateHexId(random, HOST_KEY_BYTE_COUNT),
+    isShared: false,
+    clockSkewMs: 0,
+    savedAtWallMs: wallMs,
+  };
+}

@@ -1,0 +1,161 @@
+import { NETWORK_PROFILES } from '../support/networkProfiles';
+import { createCountdown, STOPWATCH } from '../support/setups';
+import { Simulation } from '../support/simulation';
+import { startPair } from './startPair';
+
+test('the first frame after 3 minutes of sleep at 02:00 reads 05:00', async () => {
+  const { simulation, host } = await startPair(STOPWATCH);
+  await simulation.advance(120_100);
+  await simulation.sleepDevice(host, 180_000);
+  expect(host.readDisplay()).toMatch(/^05:00\./);
+});
+
+test.each(['host', 'guest'])(
+  "the relay confirms a %s's real sleep",
+  async role => {
+    const pair = await startPair(STOPWATCH);
+    await pair.simulation.sleepDevice(pair[role], 180_000);
+    await pair.simulation.advance(10_000);
+    expect(pair.host.getElapsedMs()).toBeCloseTo(190_000, -2);
+    expect(pair.guest.getElapsedMs()).toBeCloseTo(pair.host.getElapsedMs(), -1);
+  },
+);
+
+describe.each(['host', 'guest'])(
+  "when the %s's system clock is corrected",
+  role => {
+    test.each([-300_000, 1500, 300_000, 3_600_000])(
+      'by %d ms with 08:00 left, all read 07:50 ten seconds later',
+      async stepMs => {
+        const pair = await startPair(createCountdown(600_000));
+        await pair.simulation.advance(120_100);
+        pair[role].platform.clock.stepWallClock(stepMs);
+        await pair.simulation.advance(10_000);
+        expect([pair.host.readDisplay(), pair.guest.readDisplay()]).toEqual([
+          '07:50',
+          '07:50',
+        ]);
+      },
+    );
+
+    test('the next sync moves nothing', async () => {
+      const pair = await startPair(STOPWATCH);
+      pair[role].platform.clock.stepWallClock(-300_000);
+      await pair.simulation.advance(65_000);
+      expect(Math.abs(pair.guest.getElapsedMs() - 65_000)).toBeLessThan(6);
+    });
+
+    test('a jump past the end neither finishes nor alerts', async () => {
+      const pair = await startPair(createCountdown(60_000), {
+        profile: NETWORK_PROFILES.cellular,
+      });
+      await pair.simulation.advance(2000);
+      pair[role].platform.clock.stepWallClock(3_600_000);
+      await pair.simulation.advance(5000);
+      expect(pair.host.state.status).toBe('running');
+      expect(pair[role].platform.getPlayedSounds()).toEqual([]);
+    });
+
+    test('a lap tapped before the jump is checked gets the true time', async () => {
+      const pair = await startPair(STOPWATCH);
+      await pair.simulation.advance(5000);
+      pair[role].platform.clock.stepWallClock(3_600_000);
+      pair[role].tap('lap');
+      await pair.simulation.advance(2000);
+      expect(pair.host.state.laps[0].totalMs).toBeCloseTo(5000, -1);
+    });
+  },
+);
+
+test('a sleep of under 2 s in the background is credited', async () => {
+  const { simulation, host } = await startPair(STOPWATCH);
+  host.platform.setForeground(false);
+  await simulation.sleepDevice(host, 900);
+  host.platform.setForeground(true);
+  await simulation.advance(5000);
+  expect(host.getElapsedMs()).toBeCloseTo(5900, -1);
+});
+
+test('a clock set forward during a sleep keeps only the sleep', async () => {
+  const { simulation, host } = await startPair(STOPWATCH);
+  await simulation.sleepDevice(host, 60_000);
+  host.platform.clock.stepWallClock(30_000);
+  await simulation.advance(5000);
+  expect(host.getElapsedMs()).toBeCloseTo(65_000, -2);
+});
+
+test('a timer started offline after a clock jump stays right when the relay returns', async () => {
+  const simulation = new Simulation();
+  const host = await simulation.createHost(STOPWATCH);
+  host.platform.link.goOffline();
+  host.platform.clock.stepWallClock(3_600_000);
+  host.tap('start');
+  host.platform.link.isOnline = true;
+  await simulation.advance(10_000);
+  expect(host.getElapsedMs()).toBeCloseTo(10_000, -1);
+});
+
+test('a guest whose clock is 90 s slow is within 100 ms from its first frame', async () => {
+  const { simulation, host } = await startPair(STOPWATCH, {
+    profile: NETWORK_PROFILES.wifi,
+  });
+  const wallOriginMs =
+    host.getHostNowMs() - simulation.time.getNowMs() - 90_000;
+  const guest = await simulation.createGuest(host, { flaws: { wallOriginMs } });
+  expect(Math.abs(guest.getElapsedMs() - host.getElapsedMs())).toBeLessThan(
+    100,
+  );
+});
+
+test('a guest reports no bound until its first burst is complete', async () => {
+  const { simulation, host } = await startPair(STOPWATCH, {
+    profile: NETWORK_PROFILES.cellular,
+  });
+  const guest = await simulation.createGuest(host);
+  expect(guest.controller.getSyncBoundMs()).toBeNull();
+});
+
+test('a guest sends three bursts of 5 pings in its first 10 s, then one about every 30 s', async () => {
+  const simulation = new Simulation();
+  const guest = simulation.startGuest(await simulation.createHost(STOPWATCH));
+  const getPingCount = () => guest.platform.link.countSentMessages('ping');
+  await simulation.advance(10_000);
+  expect(getPingCount()).toBe(15);
+  await simulation.advance(60_000);
+  expect(getPingCount()).toBe(25);
+});
+
+test.each(Object.keys(NETWORK_PROFILES))(
+  'the error stays within the reported bound on %s',
+  async name => {
+    const { simulation, host, guest } = await startPair(STOPWATCH, {
+      profile: NETWORK_PROFILES[name],
+      hasCoarseClocks: true,
+    });
+    for (let sampleIndex = 0; sampleIndex < 200; sampleIndex++) {
+      await simulation.advance(3000);
+      expect(Math.abs(guest.getHostNowMs() - host.getHostNowMs())).toBeLessThan(
+        guest.controller.getSyncBoundMs(),
+      );
+    }
+  },
+);
+
+test.each([1, 2, 3, 4, 5])(
+  'running digits never go backwards while a guest syncs (seed %d)',
+  async seed => {
+    const { simulation, host } = await startPair(STOPWATCH, {
+      seed,
+      profile: NETWORK_PROFILES.cellular,
+    });
+    const guest = await simulation.createGuest(host);
+    const readings = [];
+    for (let frameIndex = 0; frameIndex < 2000; frameIndex++) {
+      readings.push(guest.getElapsedMs());
+      await simulation.advance(5);
+    }
+    expect(readings).toEqual(
+      [...readings].sort((first, second) => first - second),
+    );
+  },
+);

@@ -1,0 +1,248 @@
+import { getPhaseAt } from '../../src/timer/phases';
+import { NETWORK_PROFILES } from '../support/networkProfiles';
+import { STOPWATCH, TABATA } from '../support/setups';
+import { startPair } from './startPair';
+
+const SLOW_LINK = { baseMs: 200, meanJitterMs: 0 };
+
+test('a pause at 12,347 ms reads 00:12.34 on the host and 25 guests', async () => {
+  const { simulation, host } = await startPair(STOPWATCH);
+  const guests = await simulation.createGuests(host, 25);
+  await simulation.advance(12_347 - host.getElapsedMs());
+  host.tap('pause');
+  await simulation.advance(500);
+  expect([host, ...guests].map(device => device.readDisplay())).toEqual(
+    Array(26).fill('00:12.34'),
+  );
+});
+
+test("a guest's pause at 11.50 s that takes 400 ms reads 00:11.50 everywhere", async () => {
+  const { simulation, host, guest } = await startPair(STOPWATCH, {
+    profile: SLOW_LINK,
+  });
+  await simulation.advance(11_505);
+  guest.tap('pause');
+  await simulation.advance(2000);
+  expect([host.readDisplay(), guest.readDisplay()]).toEqual([
+    '00:11.50',
+    '00:11.50',
+  ]);
+});
+
+test('a guest sees its own pause before the host does', async () => {
+  const { simulation, host, guest } = await startPair(STOPWATCH, {
+    profile: SLOW_LINK,
+  });
+  await simulation.advance(1000);
+  guest.tap('pause');
+  expect([guest.state.status, host.state.status]).toEqual([
+    'paused',
+    'running',
+  ]);
+});
+
+test("a slow guest's earlier pause replaces the host's later one", async () => {
+  const { simulation, host, guest } = await startPair(STOPWATCH, {
+    profile: SLOW_LINK,
+  });
+  await simulation.advance(5005);
+  guest.tap('pause');
+  await simulation.advance(100);
+  host.tap('pause');
+  await simulation.advance(3000);
+  expect([host.readDisplay(), guest.readDisplay()]).toEqual([
+    '00:05.00',
+    '00:05.00',
+  ]);
+});
+
+test('ten pauses and resumes under jitter give equal paused values and no reversal while running', async () => {
+  const { simulation, host, guest } = await startPair(STOPWATCH, {
+    profile: {
+      baseMs: 20,
+      meanJitterMs: 0,
+      spike: { probability: 1, minMs: 0, maxMs: 180 },
+    },
+  });
+  for (let cycleIndex = 0; cycleIndex < 10; cycleIndex++) {
+    for (let frameIndex = 0; frameIndex < 100; frameIndex++) {
+      const previousMs = guest.getElapsedMs();
+      await simulation.advance(16);
+      expect(guest.getElapsedMs()).toBeGreaterThanOrEqual(previousMs);
+    }
+    const tapper = cycleIndex % 2 === 0 ? host : guest;
+    tapper.tap('pause');
+    await simulation.advance(1500);
+    expect(guest.readDisplay()).toBe(host.readDisplay());
+    tapper.tap('start');
+  }
+});
+
+test.each([
+  [120, 4880],
+  [900, 5000],
+  [-50, 5000],
+])(
+  'an input event that is %d ms old pauses at %d ms',
+  async (ageMs, expectedMs) => {
+    const { simulation, host } = await startPair(STOPWATCH);
+    await simulation.advance(5000);
+    host.controller.sendControl(
+      'pause',
+      host.platform.clock.timeSource.readMonotonicMs() - ageMs,
+    );
+    expect(host.state.accumulatedMs).toBeCloseTo(expectedMs, -1);
+  },
+);
+
+test('the host refuses a guest of a locked timer, and the guest is told', async () => {
+  const { simulation, host, guest } = await startPair({
+    ...STOPWATCH,
+    guestsCanControl: false,
+  });
+  await simulation.advance(1000);
+  guest.tap('pause');
+  await simulation.advance(1000);
+  expect([host.state.status, guest.state.status]).toEqual([
+    'running',
+    'running',
+  ]);
+  expect(guest.controlFailures).toEqual([
+    { action: 'pause', reason: 'not-allowed' },
+  ]);
+});
+
+test('thirty guests tapping within 200 ms make thirty laps', async () => {
+  const { simulation, host } = await startPair(STOPWATCH, {
+    profile: NETWORK_PROFILES.cellular,
+  });
+  const guests = await simulation.createGuests(host, 30);
+  await simulation.advance(20_000);
+  for (const guest of guests) {
+    guest.tap('lap');
+    await simulation.advance(200 / 30);
+  }
+  await simulation.advance(30_000);
+  expect(host.state.laps.map(lap => lap.byDeviceId).sort()).toEqual(
+    guests.map(guest => guest.settings.deviceId).sort(),
+  );
+});
+
+test('a lap whose ack is lost is recorded once', async () => {
+  const { simulation, host, guest } = await startPair(STOPWATCH);
+  await simulation.advance(1000);
+  guest.platform.link.shouldDropFrame = frame => frame.includes('"ack"');
+  guest.tap('lap');
+  await simulation.advance(9000);
+  expect(guest.platform.link.countSentMessages('control')).toBeGreaterThan(1);
+  expect([host.state.laps.length, guest.state.laps.length]).toEqual([1, 1]);
+});
+
+test('a lost state is requested again', async () => {
+  const { simulation, host, guest } = await startPair(STOPWATCH);
+  await simulation.advance(1000);
+  guest.platform.link.shouldDropFrame = frame => frame.includes('"state"');
+  host.tap('pause');
+  await simulation.advance(1000);
+  guest.platform.link.shouldDropFrame = () => false;
+  await simulation.advance(35_000);
+  expect(guest.state).toEqual(host.state);
+});
+
+test('several people pressing Skip together skip one phase', async () => {
+  const { simulation, host } = await startPair(TABATA, {
+    profile: NETWORK_PROFILES.wifi,
+  });
+  const guests = await simulation.createGuests(host, 5);
+  await simulation.advance(5000);
+  [...guests, host].forEach(device => device.tap('skip'));
+  await simulation.advance(3000);
+  expect(getPhaseAt(TABATA, host.getElapsedMs())).toMatchObject({
+    kind: 'rest',
+    round: 1,
+  });
+});
+
+test('a reset that races with an unseen lap is abandoned, and its sender is told', async () => {
+  const { simulation, host, guest } = await startPair(STOPWATCH, {
+    profile: SLOW_LINK,
+  });
+  await simulation.advance(1000);
+  host.tap('lap');
+  guest.tap('reset');
+  await simulation.advance(15_000);
+  expect([host.state.laps.length, guest.state.laps.length]).toEqual([1, 1]);
+  expect(guest.controlFailures).toEqual([
+    { action: 'reset', reason: 'unconfirmed' },
+  ]);
+});
+
+describe('a guest that taps while its link is down', () => {
+  async function tapOffline(action) {
+    const pair = await startPair(STOPWATCH);
+    await pair.simulation.advance(3000);
+    pair.guest.platform.link.goOffline();
+    pair.guest.tap(action);
+    const reconnectAfter = async delayMs => {
+      await pair.simulation.advance(delayMs);
+      pair.guest.platform.link.isOnline = true;
+      await pair.simulation.advance(6000);
+    };
+    return { ...pair, reconnectAfter };
+  }
+
+  test('sees its lap marked as unconfirmed', async () => {
+    const { guest } = await tapOffline('lap');
+    expect(guest.snapshot.unconfirmedLapTotals).toEqual([
+      guest.state.laps[0].totalMs,
+    ]);
+  });
+
+  test('has its lap recorded at the tap time 4 minutes later', async () => {
+    const { host, reconnectAfter } = await tapOffline('lap');
+    await reconnectAfter(240_000);
+    expect(host.state.laps).toMatchObject([
+      { totalMs: expect.closeTo(3000, -1) },
+    ]);
+  });
+
+  test('has its lap recorded after a reload', async () => {
+    const { host, guest, reconnectAfter } = await tapOffline('lap');
+    guest.killApp();
+    guest.controller.joinSession(host.state.code);
+    await reconnectAfter(1000);
+    expect(host.state.laps).toMatchObject([
+      { totalMs: expect.closeTo(3000, -1) },
+    ]);
+    expect(guest.platform.storage.items.size).toBe(0);
+  });
+
+  test.each([
+    ['lap', 301_000],
+    ['pause', 11_000],
+  ])('is told when its %s times out after %d ms', async (action, delayMs) => {
+    const { host, guest, reconnectAfter } = await tapOffline(action);
+    await reconnectAfter(delayMs);
+    expect(guest.controlFailures).toEqual([{ action, reason: 'unconfirmed' }]);
+    expect(host.state).toMatchObject({ status: 'running', laps: [] });
+  });
+
+  test('is told when a reset makes its lap obsolete', async () => {
+    const { host, guest, reconnectAfter } = await tapOffline('lap');
+    host.tap('reset');
+    host.tap('start');
+    await reconnectAfter(1000);
+    expect(guest.controlFailures).toEqual([
+      { action: 'lap', reason: 'run-ended' },
+    ]);
+  });
+
+  test('does not pause a timer that was started again since', async () => {
+    const { simulation, host, reconnectAfter } = await tapOffline('pause');
+    await simulation.advance(500);
+    host.tap('pause');
+    host.tap('start');
+    await reconnectAfter(500);
+    expect(host.state.status).toBe('running');
+  });
+});

@@ -1,0 +1,298 @@
+import fc from 'fast-check';
+import { getPhaseAt, getTotalMs } from '../../src/timer/phases';
+import { listWorkoutPhases } from '../../src/timer/workout';
+import {
+  intervalConfigArbitrary,
+  PROPERTY_OPTIONS,
+} from '../support/arbitraries';
+import { NETWORK_PROFILES } from '../support/networkProfiles';
+import {
+  createCountdown,
+  createInterval,
+  POMODORO,
+  TABATA,
+} from '../support/setups';
+import { startPair } from './startPair';
+
+/** Adds `listSounds`, which returns entries such as "rest@20" in seconds since the start. */
+async function startListening(setup, simulationOptions) {
+  const pair = await startPair(setup, simulationOptions);
+  const startMs = pair.simulation.time.getNowMs();
+  const listSounds = device =>
+    device.platform
+      .getPlayedSounds()
+      .map(
+        ({ kind, trueMs }) =>
+          `${kind}@${Math.round((trueMs - startMs) / 100) / 10}`,
+      );
+  return { ...pair, listSounds };
+}
+
+test('a 20 s phase warns at 17, 18 and 19 s and cues the next at 20 s', async () => {
+  const { simulation, guest, listSounds } = await startListening(TABATA);
+  await simulation.advance(21_000);
+  expect(listSounds(guest)).toEqual([
+    'work@0',
+    'warning@17',
+    'warning@18',
+    'warning@19',
+    'rest@20',
+  ]);
+});
+
+test('phases under 5 s have no warnings', async () => {
+  const { simulation, guest, listSounds } = await startListening(
+    createInterval({ workMs: 3000, restMs: 2000, rounds: 2 }),
+  );
+  await simulation.advance(15_000);
+  expect(listSounds(guest)).toEqual([
+    'work@0',
+    'rest@3',
+    'work@5',
+    'rest@8',
+    'finish@10',
+  ]);
+});
+
+describe('settings', () => {
+  async function listenWith(settings, isForeground = true) {
+    const { simulation, guest, listSounds } = await startListening(
+      createInterval({ workMs: 30_000, rounds: 1 }),
+    );
+    Object.assign(guest.settings, settings);
+    guest.platform.setForeground(isForeground);
+    await simulation.advance(31_000);
+    return { sounds: listSounds(guest), vibrations: guest.platform.vibrations };
+  }
+
+  test('without warnings, 30 s of work keeps its halfway cue', async () => {
+    expect((await listenWith({ warningCues: false })).sounds).toEqual([
+      'work@0',
+      'halfway@15',
+      'finish@30',
+    ]);
+  });
+
+  test('without the halfway cue, the warnings remain', async () => {
+    expect((await listenWith({ halfwayCue: false })).sounds).toEqual([
+      'work@0',
+      'warning@27',
+      'warning@28',
+      'warning@29',
+      'finish@30',
+    ]);
+  });
+
+  test.each([
+    ['sound off', { sound: false }, true, [0, 6]],
+    ['vibration off', { vibration: false }, true, [6, 0]],
+    ['a hidden tab', {}, false, [0, 0]],
+    [
+      'a hidden tab with alerts kept on',
+      { alertWhenHidden: true },
+      false,
+      [6, 6],
+    ],
+  ])(
+    '%s plays the expected numbers of sounds and vibrations',
+    async (_, settings, isForeground, expectedCounts) => {
+      const { sounds, vibrations } = await listenWith(settings, isForeground);
+      expect([sounds.length, vibrations.length]).toEqual(expectedCounts);
+    },
+  );
+
+  test('muting cancels a sound that is already scheduled', async () => {
+    const { simulation, guest, listSounds } = await startListening(
+      createCountdown(5000),
+    );
+    await simulation.advance(4900);
+    guest.settings.sound = false;
+    guest.controller.handleSettingsChange();
+    await simulation.advance(1000);
+    expect(listSounds(guest)).toEqual([]);
+  });
+});
+
+test.each([
+  ['Pause', host => host.tap('pause')],
+  ['Reset', host => host.tap('reset')],
+  ['Leave', host => host.controller.leaveSession()],
+])('%s with 2.5 s left cancels every further cue', async (_, interrupt) => {
+  const { simulation, host, listSounds } = await startListening(TABATA);
+  await simulation.advance(17_500);
+  interrupt(host);
+  await simulation.advance(30_000);
+  expect(listSounds(host)).toEqual(['work@0', 'warning@17']);
+});
+
+test('Skip cancels the warnings and cues the phase that it begins', async () => {
+  const { simulation, host, guest, listSounds } = await startListening(TABATA);
+  await simulation.advance(17_500);
+  host.tap('skip');
+  await simulation.advance(5000);
+  expect(listSounds(guest)).toEqual(['work@0', 'warning@17', 'rest@17.5']);
+});
+
+test('resuming inside a phase does not cue it again', async () => {
+  const { simulation, host, guest, listSounds } = await startListening(TABATA);
+  for (const action of ['pause', 'start']) {
+    await simulation.advance(500);
+    host.tap(action);
+  }
+  await simulation.advance(5000);
+  expect(listSounds(guest)).toEqual(['work@0']);
+});
+
+test('joining a Tabata at 95 s first shows Work 4/8 with 00:15', async () => {
+  const { simulation, host } = await startPair(TABATA);
+  await simulation.advance(95_000);
+  const guest = await simulation.createGuest(host);
+  expect(getPhaseAt(TABATA, guest.getElapsedMs())).toMatchObject({
+    kind: 'work',
+    round: 4,
+  });
+  expect(guest.readDisplay()).toBe('00:15');
+});
+
+test('a Tabata that sleeps from 5 s to 205 s plays no backlog', async () => {
+  const { simulation, guest, listSounds } = await startListening(TABATA);
+  await simulation.advance(5100);
+  await simulation.sleepDevice(guest, 200_000);
+  expect([
+    getPhaseAt(TABATA, guest.getElapsedMs()),
+    guest.readDisplay(),
+  ]).toMatchObject([{ kind: 'rest', round: 7 }, '00:05']);
+  await simulation.advance(6000);
+  expect(listSounds(guest)).toEqual([
+    'work@0',
+    'warning@207',
+    'warning@208',
+    'warning@209',
+    'work@210',
+  ]);
+});
+
+test('a 30 s countdown left for 2 minutes reads 00:00 and is finished', async () => {
+  const { simulation, host } = await startPair(createCountdown(30_000));
+  await simulation.sleepDevice(host, 120_000);
+  expect([host.readDisplay(), host.getStatus()]).toEqual(['00:00', 'finished']);
+});
+
+test('the default Pomodoro hidden for 27 minutes is in a short break with 03:00', async () => {
+  const { simulation, guest } = await startPair(POMODORO);
+  guest.platform.setForeground(false);
+  await simulation.advance(27 * 60_000 + 200);
+  expect([
+    getPhaseAt(POMODORO, guest.getElapsedMs()).kind,
+    guest.readDisplay(),
+  ]).toEqual(['shortBreak', '03:00']);
+});
+
+test('after two focus periods and a reset, the long break begins at 1:55:00', async () => {
+  const { simulation, host } = await startPair(POMODORO);
+  await simulation.sleepDevice(host, 56 * 60_000);
+  host.tap('reset');
+  host.tap('start');
+  await simulation.sleepDevice(host, 115 * 60_000 + 1000);
+  expect(getPhaseAt(POMODORO, host.getElapsedMs())).toMatchObject({
+    kind: 'longBreak',
+    startMs: 115 * 60_000,
+  });
+});
+
+test('guests 80 ms ahead and behind alert exactly once in each of 20 runs', async () => {
+  const { simulation, host } = await startPair(createCountdown(5000));
+  const aheadGuest = await simulation.createGuest(host, {
+    profile: { baseMs: 1, meanJitterMs: 1, extraUplinkMs: 160 },
+  });
+  const behindGuest = await simulation.createGuest(host, {
+    profile: { baseMs: 161, meanJitterMs: 1, extraUplinkMs: -160 },
+  });
+  for (let runIndex = 0; runIndex < 20; runIndex++) {
+    await simulation.advance(6000);
+    host.tap('reset');
+    host.tap('start');
+  }
+  expect(
+    [host, aheadGuest, behindGuest].map(
+      device => device.platform.getPlayedSounds().length,
+    ),
+  ).toEqual([20, 20, 20]);
+});
+
+test('a guest that reloads just after the finish does not alert again', async () => {
+  const { simulation, host, guest, listSounds } = await startListening(
+    createCountdown(5000),
+  );
+  await simulation.advance(5200);
+  guest.killApp();
+  guest.controller.joinSession(host.state.code);
+  await simulation.advance(5000);
+  expect(listSounds(guest)).toEqual(['finish@5']);
+});
+
+describe('on any workout', () => {
+  const OPTIONS = { ...PROPERTY_OPTIONS, numRuns: 25 };
+  const shortWorkoutArbitrary = fc.record({
+    workMs: fc.constantFrom(1000, 3000, 6000),
+    restMs: fc.constantFrom(undefined, 1000, 5000),
+    rounds: fc.integer({ min: 3, max: 12 }),
+  });
+
+  test('each boundary cues at most once under clock corrections', async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        shortWorkoutArbitrary,
+        fc.nat(),
+        async (config, seed) => {
+          const { simulation, host } = await startPair(createInterval(config), {
+            seed,
+            profile: NETWORK_PROFILES.cellular,
+          });
+          const guest = await simulation.createGuest(host);
+          const cueTimes = [];
+          guest.controller.cues.subscribe(({ cue }) => cueTimes.push(cue.atMs));
+          while (guest.getStatus() !== 'finished') {
+            await simulation.advance(1000 + simulation.random() * 4000);
+            const device = simulation.random() < 0.5 ? host : guest;
+            device.platform.clock.stepWallClock(
+              (simulation.random() - 0.5) * 20_000,
+            );
+          }
+          await simulation.advance(5000);
+          expect(cueTimes).toEqual([...new Set(cueTimes)]);
+          const boundarySounds = guest.platform
+            .getPlayedSounds()
+            .filter(({ kind }) => kind !== 'warning');
+          expect(boundarySounds.length).toBeGreaterThan(0);
+          expect(boundarySounds.length).toBeLessThanOrEqual(
+            listWorkoutPhases(config).length,
+          );
+        },
+      ),
+      OPTIONS,
+    );
+  });
+
+  test('a late joiner lands in the same phase as the host', async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        intervalConfigArbitrary,
+        fc.nat(),
+        async (config, seed) => {
+          const setup = createInterval(config);
+          const { simulation, host } = await startPair(setup, { seed });
+          const joinSecond = Math.floor(
+            (simulation.random() * Math.min(getTotalMs(setup), 600_000)) / 1000,
+          );
+          await simulation.advance(joinSecond * 1000 + 300);
+          const guest = await simulation.createGuest(host);
+          expect(getPhaseAt(setup, guest.getElapsedMs())).toEqual(
+            getPhaseAt(setup, host.getElapsedMs()),
+          );
+        },
+      ),
+      OPTIONS,
+    );
+  });
+});

@@ -1,0 +1,266 @@
+import { createRecordStores } from '../../src/services/storage/recordStores';
+import { createCountdown, STOPWATCH } from '../support/setups';
+import { Simulation } from '../support/simulation';
+import { startPair } from './startPair';
+
+const SOLO_OPTIONS = { ...STOPWATCH, title: null, guestsCanControl: false };
+
+/** Creates another device that claims `host`'s code under `host`'s deviceId, with its own key. */
+async function createImpostor(simulation, host) {
+  const [record] = await createRecordStores(
+    host.platform.storage.openTab(),
+  ).recoveries.loadAll();
+  const impostor = simulation.createDevice({
+    deviceId: host.settings.deviceId,
+  });
+  const state = { ...record.run.state, title: 'Impostor', epoch: 99 };
+  impostor.controller.resumeSession({
+    ...record,
+    run: { ...record.run, state },
+    hostKey: 'other',
+    isShared: true,
+  });
+  await simulation.advance(100);
+  return impostor;
+}
+
+describe('before sharing', () => {
+  test('a solo timer opens the socket and sends nothing', async () => {
+    const simulation = new Simulation();
+    const host = simulation.createDevice();
+    host.controller.hostSession(SOLO_OPTIONS);
+    host.tap('start');
+    await simulation.advance(60_000);
+    expect([host.snapshot.connection, host.platform.link.sentFrames]).toEqual([
+      'live',
+      [],
+    ]);
+  });
+
+  test('a code that is in use is drawn again', async () => {
+    const simulation = new Simulation();
+    const host = simulation.createDevice();
+    host.controller.hostSession(SOLO_OPTIONS);
+    const impostor = await createImpostor(simulation, host);
+    host.controller.shareSession();
+    await simulation.advance(1000);
+    expect(host.snapshot.shareStatus).toBe('shared');
+    expect(host.state.code).not.toBe(impostor.state.code);
+  });
+});
+
+describe('joining', () => {
+  test('an unknown code is reported at 8 s', async () => {
+    const simulation = new Simulation();
+    const guest = simulation.createDevice();
+    guest.controller.joinSession('ZZZZZZ');
+    await simulation.advance(7999);
+    expect(guest.activity.joinAttempt.status).toBe('joining');
+    await simulation.advance(1);
+    expect(guest.activity.joinAttempt.status).toBe('not-found');
+  });
+
+  test('a silent host is reported like an unknown code', async () => {
+    const { simulation, host } = await startPair(STOPWATCH);
+    host.platform.link.shouldDropFrame = (_, direction) =>
+      direction === 'uplink';
+    const guest = simulation.startGuest(host);
+    await simulation.advance(8000);
+    expect(guest.activity.joinAttempt.status).toBe('not-found');
+  });
+
+  test('a friend who opens the link while the host is away gets in when it returns', async () => {
+    const simulation = new Simulation();
+    const host = await simulation.createHost(STOPWATCH);
+    const guest = simulation.startGuest(host);
+    await simulation.sleepDevice(host, 30_000);
+    await simulation.advance(3000);
+    expect(guest.snapshot.participantCount).toBe(2);
+  });
+});
+
+describe("a guest's own link", () => {
+  test('reads Reconnecting when lost, then Offline after 10 s', async () => {
+    const { simulation, guest } = await startPair(STOPWATCH);
+    guest.platform.link.goOffline();
+    await simulation.advance(9999);
+    expect(guest.snapshot.connection).toBe('reconnecting');
+    await simulation.advance(1);
+    expect(guest.snapshot).toMatchObject({
+      connection: 'offline',
+      hostStatus: 'connected',
+    });
+  });
+
+  test('is retried at once on coming to the foreground', async () => {
+    const { simulation, guest } = await startPair(STOPWATCH);
+    guest.platform.link.disconnect();
+    guest.platform.setForeground(true);
+    await simulation.advance(50);
+    expect(guest.snapshot.connection).toBe('live');
+  });
+
+  test('when silently dropped for 60 s, leaves Live, keeps ticking and then takes the paused value', async () => {
+    const { simulation, host, guest } = await startPair(STOPWATCH);
+    await simulation.advance(1000);
+    guest.platform.link.shouldDropFrame = () => true;
+    host.tap('pause');
+    await simulation.advance(15_000);
+    expect([guest.snapshot.connection, guest.getStatus()]).toEqual([
+      'reconnecting',
+      'running',
+    ]);
+    await simulation.advance(45_000);
+    guest.platform.link.shouldDropFrame = () => false;
+    await simulation.advance(12_000);
+    expect([guest.snapshot.connection, guest.readDisplay()]).toEqual([
+      'live',
+      host.readDisplay(),
+    ]);
+  });
+});
+
+describe('when the host is gone', () => {
+  test('from 00:30, the guest reads 01:30 a minute later', async () => {
+    const { simulation, host, guest } = await startPair(STOPWATCH);
+    await simulation.advance(30_100);
+    host.killApp();
+    await simulation.advance(60_000);
+    expect([
+      guest.snapshot.hostStatus,
+      guest.readDisplay().slice(0, 5),
+    ]).toEqual(['disconnected', '01:30']);
+  });
+
+  test('the guest finishes and alerts by itself', async () => {
+    const { simulation, host, guest } = await startPair(createCountdown(5000));
+    await simulation.advance(1000);
+    host.killApp();
+    await simulation.advance(5000);
+    expect([guest.getStatus(), guest.platform.vibrations]).toEqual([
+      'finished',
+      ['finish'],
+    ]);
+  });
+
+  test('the display stops after 5 minutes and keeps its laps', async () => {
+    const { simulation, host, guest } = await startPair(STOPWATCH);
+    host.tap('lap');
+    await simulation.advance(10_100);
+    host.killApp();
+    await simulation.advance(400_000);
+    expect([
+      guest.snapshot.hostStatus,
+      guest.readDisplay().slice(0, 5),
+      guest.state.laps.length,
+    ]).toEqual(['ended', '05:10', 1]);
+  });
+
+  test('an ended session resumes when the host returns', async () => {
+    const { simulation, host, guest } = await startPair(STOPWATCH);
+    host.killApp();
+    await simulation.advance(400_000);
+    await host.resumeSession();
+    await simulation.advance(2000);
+    expect(guest.snapshot.hostStatus).toBe('connected');
+    expect(guest.getElapsedMs()).toBeCloseTo(402_000, -2);
+  });
+});
+
+describe('a host killed at 40 s with two laps and reopened 20 s later', () => {
+  async function killAndResume(beforeKill) {
+    const { simulation, host, guest } = await startPair(STOPWATCH);
+    for (let lapIndex = 0; lapIndex < 2; lapIndex++) {
+      await simulation.advance(20_050);
+      host.tap('lap');
+    }
+    beforeKill(host);
+    await simulation.advance(600);
+    host.killApp();
+    await simulation.advance(19_400);
+    await host.resumeSession();
+    await simulation.advance(200);
+    return [host, guest].map(device => [
+      device.readDisplay().slice(0, 5),
+      device.state.laps.length,
+      device.snapshot.participantCount,
+    ]);
+  }
+
+  test('reads 01:00 with its laps and its guest', async () => {
+    expect(await killAndResume(() => {})).toEqual(
+      Array(2).fill(['01:00', 2, 2]),
+    );
+  });
+
+  test('is still at 00:40 if it was paused', async () => {
+    expect(await killAndResume(host => host.tap('pause'))).toEqual(
+      Array(2).fill(['00:40', 2, 2]),
+    );
+  });
+
+  test('reads 01:00 although its clock was set back before the kill', async () => {
+    expect(
+      await killAndResume(host => host.platform.clock.stepWallClock(-300_000)),
+    ).toEqual(Array(2).fill(['01:00', 2, 2]));
+  });
+});
+
+describe('the recovery record', () => {
+  test('is deleted by Leave', async () => {
+    const { simulation, host } = await startPair(STOPWATCH);
+    host.controller.leaveSession();
+    await simulation.advance(1000);
+    expect(host.platform.storage.items.size).toBe(0);
+  });
+
+  test.each([true, false])(
+    'passes to a second tab, and the first never touches it (shared: %s)',
+    async isShared => {
+      const simulation = new Simulation();
+      const firstTab = simulation.createDevice();
+      firstTab.controller.hostSession(SOLO_OPTIONS);
+      if (isShared) {
+        firstTab.controller.shareSession();
+      }
+      await simulation.advance(1000);
+      const secondTab = simulation.createDevice({
+        storage: firstTab.platform.storage,
+      });
+      await secondTab.resumeSession();
+      await simulation.advance(20_000);
+      expect([
+        firstTab.snapshot.hostStatus,
+        secondTab.snapshot.hostStatus,
+      ]).toEqual(['replaced', 'connected']);
+      firstTab.controller.leaveSession();
+      await simulation.advance(1000);
+      expect(secondTab.platform.storage.items.size).toBe(1);
+    },
+  );
+});
+
+describe('after a relay restart in which an impostor claims the code first', () => {
+  async function contestCode() {
+    const pair = await startPair(STOPWATCH);
+    pair.simulation.hub.restartRelay();
+    const impostor = await createImpostor(pair.simulation, pair.host);
+    await pair.simulation.advance(5000);
+    return { ...pair, impostor };
+  }
+
+  test('the guest finds its own host', async () => {
+    const { simulation, host, guest } = await contestCode();
+    host.tap('pause');
+    await simulation.advance(500);
+    expect(guest.state).toEqual(host.state);
+  });
+
+  test('the host is told until the impostor leaves', async () => {
+    const { simulation, host, impostor } = await contestCode();
+    expect(host.snapshot.shareStatus).toBe('contested');
+    impostor.controller.leaveSession();
+    await simulation.advance(500);
+    expect(host.snapshot.shareStatus).toBe('shared');
+  });
+});

@@ -1,0 +1,11 @@
+import { Simulation } from '../support/simulation';
+
+/** Returns a host and a synced guest, at the instant that the host taps Start. */
+export async function startPair(setup, simulationOptions = {}) {
+  const simulation = new Simulation(simulationOptions);
+  const host = await simulation.createHost(setup);
+  const guest = await simulation.createGuest(host);
+  await simulation.advance(10_000);
+  host.tap('start');
+  return { simulation, host, guest };
+}
