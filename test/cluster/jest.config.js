@@ -1,0 +1,7 @@
+module.exports = {
+  rootDir: '../..',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/test/cluster/*.test.ts'],
+  sandboxInjectedGlobals: ['Math', 'Infinity'],
+  testTimeout: 180_000,
+};
