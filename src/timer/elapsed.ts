@@ -26,10 +26,9 @@ export function getHostMsAtElapsed(
 }
 
 /** Reports `finished` without waiting for the host to commit it. */
-export function getStatusAt(
+export function getStatusAtElapsed(
   state: TimingState,
-  hostNowMs: number,
+  elapsedMs: number,
 ): TimerStatus {
-  const hasReachedEnd = getElapsedMs(state, hostNowMs) >= getTotalMs(state);
-  return hasReachedEnd ? 'finished' : state.status;
+  return elapsedMs >= getTotalMs(state) ? 'finished' : state.status;
 }

@@ -1,4 +1,4 @@
-import type { Lap } from '../../protocol/sessionState';
+import type { Lap, LapAuthor } from '../../protocol/sessionState';
 import { truncateToHundredths } from './durationFormat';
 
 /** Inserts in time order, and renumbers and re-splits the laps that follow. */
@@ -43,4 +43,43 @@ export function getLapStatistics(laps: readonly Lap[]): LapStatistics | null {
     slowestMs: Math.max(...lapTimes),
     averageMs: truncateToHundredths(getLastTotalMs(laps)) / laps.length,
   };
+}
+
+export type LapRank = 'fastest' | 'slowest';
+
+export function getLapRank(
+  displayedLapMs: number,
+  { fastestMs, slowestMs }: LapStatistics,
+): LapRank | null {
+  if (displayedLapMs === fastestMs) {
+    return 'fastest';
+  }
+  return displayedLapMs === slowestMs ? 'slowest' : null;
+}
+
+export function hasMultipleAuthors(laps: readonly Lap[]): boolean {
+  return laps.some(lap => lap.byDeviceId !== laps[0]?.byDeviceId);
+}
+
+/** The state names only the first MAX_LAP_AUTHOR_COUNT authors. */
+export function getLapAuthorName(
+  authors: readonly LapAuthor[],
+  lap: Lap,
+): string {
+  return (
+    authors.find(({ deviceId }) => deviceId === lap.byDeviceId)?.displayName ??
+    'Guest'
+  );
+}
+
+/** Derived from truncated times, like the displayed laps. */
+export function getRunningLapMs(
+  elapsedMs: number,
+  lastTotalMs: number,
+): number {
+  'worklet';
+  return Math.max(
+    0,
+    truncateToHundredths(elapsedMs) - truncateToHundredths(lastTotalMs),
+  );
 }

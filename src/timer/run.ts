@@ -1,5 +1,9 @@
 import type { SessionState } from '../../protocol/sessionState';
-import { getHostMsAtElapsed, getStatusAt } from './elapsed';
+import {
+  getElapsedMs,
+  getHostMsAtElapsed,
+  getStatusAtElapsed,
+} from './elapsed';
 import { getTotalMs } from './phases';
 
 /** A span of host time from a start or skip to the following pause. */
@@ -70,7 +74,9 @@ export function incrementEpoch(run: Run): Run {
 /** Returns `run` itself unless its end has passed and is not yet recorded. */
 export function commitFinish(run: Run, hostNowMs: number): Run {
   const { state } = run;
-  if (getStatusAt(state, hostNowMs) === state.status) {
+  if (
+    getStatusAtElapsed(state, getElapsedMs(state, hostNowMs)) === state.status
+  ) {
     return run;
   }
   const totalMs = getTotalMs(state);

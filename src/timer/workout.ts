@@ -1,15 +1,30 @@
 import type { ModeConfig, TimerSetup } from '../../protocol/sessionState';
 import { getPhaseAt, type Phase } from './phases';
 
-export function listWorkoutPhases(config: ModeConfig): Phase[] {
-  const setup: TimerSetup = { mode: 'interval', config };
+/** The phase at `fromMs` and those after it, up to `maxCount` in all. */
+export function listPhases(
+  setup: TimerSetup,
+  fromMs: number,
+  maxCount: number,
+): Phase[] {
   const phases: Phase[] = [];
-  let phase = getPhaseAt(setup, 0);
-  while (phase) {
+  let phase = getPhaseAt(setup, fromMs);
+  while (phase && phases.length < maxCount) {
     phases.push(phase);
     phase = getPhaseAt(setup, phase.endMs);
   }
   return phases;
+}
+
+export function listWorkoutPhases(config: ModeConfig): Phase[] {
+  return listPhases({ mode: 'interval', config }, 0, Infinity);
+}
+
+export function hasSetsOrExercises({
+  sets = 1,
+  exercises = [],
+}: ModeConfig): boolean {
+  return sets > 1 || exercises.length > 0;
 }
 
 /** The names repeat over the rounds and restart with each set. */

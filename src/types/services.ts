@@ -30,14 +30,18 @@ export interface KeyValueStorage {
   onExternalChange?(listener: (key: string) => void): Cancel;
 }
 
+export interface AutoplayPolicy {
+  isBlocked(): boolean;
+  onChange(listener: () => void): Cancel;
+  /** Effective only during a user gesture. */
+  requestUnlock(): void;
+}
+
 export interface SoundPlayer {
   /** Makes the cue audible in `delayMs`. Cancelling does not stop a cue that has begun. */
   scheduleCue(kind: CueKind, delayMs: number): Cancel;
   /** Present where sound needs a user gesture first. */
-  autoplayPolicy?: {
-    isBlocked(): boolean;
-    onChange(listener: () => void): Cancel;
-  };
+  autoplayPolicy?: AutoplayPolicy;
 }
 
 export interface Haptics {
@@ -64,23 +68,14 @@ export interface Sharing {
   exportFile(file: TextFile): Promise<void>;
 }
 
-export interface KeyPress {
-  /** Lower-case `KeyboardEvent.key`. */
-  key: string;
-  inputTimestampMs: number;
-}
-
 /** Features of a browser window. */
 export interface AppWindow {
   /** Null restores the default title. */
   setTitle(title: string | null): void;
   /** `onExit` is called when the user leaves full screen through the browser. */
   enterFullScreen(onExit: () => void): Cancel;
-  /** Reports presses of `keys` that no focused control or dialog consumes. */
-  onShortcut(
-    keys: readonly string[],
-    listener: (press: KeyPress) => void,
-  ): Cancel;
+  /** Reports presses of `key`, a lower-case `KeyboardEvent.key`, unless a focused control needs them. */
+  onShortcut(key: string, listener: (inputTimestampMs: number) => void): Cancel;
   /** Reports pointer movement and key presses. */
   onActivity(listener: () => void): Cancel;
 }

@@ -1,4 +1,9 @@
-import type { RawClockReading } from '../timer/clock/timeBase';
+import {
+  getDisplayedHostMs,
+  type RawClockReading,
+  type TimeBase,
+} from '../timer/clock/timeBase';
+import { getElapsedMs, type TimingState } from '../timer/elapsed';
 import type { TimeSource } from '../types/time';
 
 const MAX_INPUT_AGE_MS = 500;
@@ -25,4 +30,16 @@ export function getTapMonotonicMs(
   }
   const ageMs = nowMs - inputTimestampMs;
   return ageMs >= 0 && ageMs <= MAX_INPUT_AGE_MS ? inputTimestampMs : nowMs;
+}
+
+/** The elapsed time to display at this instant. */
+export function readElapsedMs(
+  { state, timeBase }: { state: TimingState; timeBase: TimeBase },
+  timeSource: TimeSource,
+): number {
+  'worklet';
+  return getElapsedMs(
+    state,
+    getDisplayedHostMs(timeBase, readRawClocks(timeSource)),
+  );
 }

@@ -1,3 +1,4 @@
+import type { SessionState, TimerStatus } from '../../protocol/sessionState';
 import { DEFAULT_PREFERENCES } from '../../src/constants/defaults';
 import {
   SessionController,
@@ -9,16 +10,15 @@ import {
   type RecordStores,
 } from '../../src/services/storage/recordStores';
 import { getDisplayedHostMs } from '../../src/timer/clock/timeBase';
-import { getElapsedMs, getStatusAt } from '../../src/timer/elapsed';
+import { getStatusAtElapsed } from '../../src/timer/elapsed';
 import { formatMainTime } from '../../src/timer/readout';
-import type { SessionState, TimerStatus } from '../../protocol/sessionState';
 import type { Settings } from '../../src/types/records';
 import type {
   ControlFailure,
   SessionSnapshot,
   TimerAction,
 } from '../../src/types/session';
-import { readRawClocks } from '../../src/utils/timeSource';
+import { readElapsedMs, readRawClocks } from '../../src/utils/timeSource';
 import type { SimulatedPlatform } from './simulatedPlatform';
 
 /** The app's session layer, without screens, on a simulated platform. */
@@ -57,11 +57,11 @@ export class SimulatedDevice {
   }
 
   getElapsedMs(): number {
-    return getElapsedMs(this.state, this.getHostNowMs());
+    return readElapsedMs(this.snapshot, this.platform.clock.timeSource);
   }
 
   getStatus(): TimerStatus {
-    return getStatusAt(this.state, this.getHostNowMs());
+    return getStatusAtElapsed(this.state, this.getElapsedMs());
   }
 
   readDisplay(): string {

@@ -6,9 +6,7 @@ import type { Cancel } from '../../types/time';
 const FORMAT_VERSION = 1;
 
 export type StorageProblem =
-  | { kind: 'unreadable'; key: string }
-  | { kind: 'unavailable' }
-  | { kind: 'write-failed' };
+  { kind: 'unreadable'; key: string } | { kind: 'failed' };
 
 /**
  * Stores each record under its own key, so that two tabs cannot erase each other's.
@@ -40,7 +38,7 @@ export class RecordStore<Data> {
       text = await this.storage.getItem(key);
     } catch {
       this.unreadableIds.add(id);
-      this.reportProblem({ kind: 'unavailable' });
+      this.reportProblem({ kind: 'failed' });
       return null;
     }
     const envelope =
@@ -56,7 +54,7 @@ export class RecordStore<Data> {
 
   async loadAll(): Promise<Data[]> {
     const keys = await this.storage.getAllKeys().catch(() => {
-      this.reportProblem({ kind: 'unavailable' });
+      this.reportProblem({ kind: 'failed' });
       return [];
     });
     const ids = keys
@@ -68,7 +66,7 @@ export class RecordStore<Data> {
 
   async save(id: string, data: Data): Promise<void> {
     if (this.unreadableIds.has(id)) {
-      this.reportProblem({ kind: 'write-failed' });
+      this.reportProblem({ kind: 'failed' });
       return;
     }
     await this.storage
@@ -76,13 +74,13 @@ export class RecordStore<Data> {
         this.keyPrefix + id,
         JSON.stringify({ formatVersion: FORMAT_VERSION, data }),
       )
-      .catch(() => this.reportProblem({ kind: 'write-failed' }));
+      .catch(() => this.reportProblem({ kind: 'failed' }));
   }
 
   async remove(id: string): Promise<void> {
     await this.storage
       .removeItem(this.keyPrefix + id)
-      .catch(() => this.reportProblem({ kind: 'write-failed' }));
+      .catch(() => this.reportProblem({ kind: 'failed' }));
   }
 
   onExternalChange(listener: (id: string) => void): Cancel {

@@ -3,6 +3,7 @@ import type { JoinRequest, RealtimeChannel } from '../../../types/realtime';
 import type { ShareStatus } from '../../../types/session';
 import type { Scheduler } from '../../../types/time';
 import { RestartableTimer } from '../../../utils/restartableTimer';
+import { isCodeClaimed } from '../../../utils/sessionRules';
 
 const JOIN_RETRY_DELAY_MS = 3000;
 
@@ -38,7 +39,7 @@ export class CodeClaim {
   }
 
   get isClaimed(): boolean {
-    return this.status === 'shared' || this.status === 'contested';
+    return isCodeClaimed(this.status);
   }
 
   start(): void {

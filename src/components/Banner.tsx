@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePalette } from '../hooks/usePalette';
+import { useStyles } from './Banner.styles';
+import type { Tint } from './IconTile';
+import { PillButton } from './PillButton';
+import { Typography } from './Typography';
+
+export interface BannerProps {
+  tint: Tint;
+  icon: LucideIcon;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({
+  tint,
+  icon: Icon,
+  title,
+  message,
+  action,
+}: BannerProps): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <View
+      role="alert"
+      style={[styles.banner, { backgroundColor: palette[`${tint}Tint`] }]}
+    >
+      <Icon size={20} color={palette[`${tint}Ink`]} />
+      <View style={styles.text}>
+        <Typography variant="strong" tone={`${tint}Ink`}>
+          {title}
+        </Typography>
+        {message !== undefined && (
+          <Typography variant="caption">{message}</Typography>
+        )}
+      </View>
+      {action && <PillButton variant="outline" {...action} />}
+    </View>
+  );
+}

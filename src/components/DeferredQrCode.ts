@@ -1,0 +1,5 @@
+import { deferComponent } from './deferComponent';
+
+export const DeferredQrCode = deferComponent(
+  async () => (await import('./QrCode')).QrCode,
+);

@@ -1,0 +1,17 @@
+import { MIN_TOUCH_SIZE } from '../constants/theme';
+import { defineStyles } from '../hooks/usePalette';
+
+export const useStyles = defineStyles(palette => ({
+  toast: {
+    maxWidth: '88%',
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: 20,
+    paddingVertical: 8,
+    borderRadius: 22,
+    backgroundColor: palette.ink,
+    boxShadow: palette.shadow,
+    pointerEvents: 'none',
+  },
+  text: { color: palette.page, textAlign: 'center' },
+}));

@@ -1,0 +1,40 @@
+import type { Middleware } from '@reduxjs/toolkit';
+import {
+  SETTINGS_RECORD_ID,
+  type RecordStores,
+} from '../services/storage/recordStores';
+import { loadSettings } from '../services/storage/settingsRecord';
+import type { DeviceIdentity } from '../types/services';
+import { presetActions } from './slices/presetsSlice';
+import { settingsActions } from './slices/settingsSlice';
+import type { AppStore, RootState } from './store';
+
+/** Writes each change to a preset or to the settings through to storage. */
+export function createPersistenceMiddleware(
+  records: RecordStores,
+): Middleware<object, RootState> {
+  return store => next => action => {
+    const result = next(action);
+    if (presetActions.savePreset.match(action)) {
+      void records.presets.save(action.payload.id, action.payload);
+    } else if (presetActions.deletePreset.match(action)) {
+      void records.presets.remove(action.payload);
+    } else if (settingsActions.updateSettings.match(action)) {
+      void records.settings.save(SETTINGS_RECORD_ID, store.getState().settings);
+    }
+    return result;
+  };
+}
+
+export async function restoreStoredState(
+  store: AppStore,
+  records: RecordStores,
+  identity: DeviceIdentity,
+): Promise<void> {
+  const [settings, presets] = await Promise.all([
+    loadSettings(records.settings, identity),
+    records.presets.loadAll(),
+  ]);
+  store.dispatch(settingsActions.restoreSettings(settings));
+  store.dispatch(presetActions.restorePresets(presets));
+}

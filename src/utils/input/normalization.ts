@@ -1,0 +1,7 @@
+/** Folds full-width forms and removes the invisible marks that pasted text carries. */
+export function normalizeTypedText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '')
+    .trim();
+}
