@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 15_000,
+    viewport: { width: 390, height: 844 },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Gives the loopback server a name that is not a secure context, like a LAN address.
+      args: [
+        '--host-resolver-rules=MAP lan.test 127.0.0.1',
+        '--no-proxy-server',
+      ],
+    },
+  },
+});

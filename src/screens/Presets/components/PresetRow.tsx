@@ -1,0 +1,85 @@
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import TrashIcon from 'lucide-react-native/icons/trash';
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { IconButton } from '../../../components/IconButton';
+import { PillButton } from '../../../components/PillButton';
+import { PresetCard } from '../../../components/PresetCard';
+import type { Preset } from '../../../types/records';
+import { useStyles } from './PresetRow.styles';
+
+interface PresetRowProps {
+  preset: Preset;
+  onStart: () => void;
+  onRename: () => void;
+  onDelete: () => void;
+}
+
+export function PresetRow({
+  preset,
+  onStart,
+  onRename,
+  onDelete,
+}: PresetRowProps): ReactNode {
+  const styles = useStyles();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // A mouse swipe ends with a click on the card, which must not start the preset.
+  const isSwiped = useRef(false);
+
+  function closeAndRun(action: () => void): void {
+    swipeable.current?.close();
+    action();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      childrenContainerStyle={styles.row}
+      onSwipeableOpenStartDrag={() => {
+        isSwiped.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwiped.current = false;
+      }}
+      renderRightActions={() => (
+        // These repeat the card's own buttons, so assistive technology and Tab skip them.
+        <View aria-hidden style={styles.swipeActions}>
+          <PillButton
+            label="Rename"
+            variant="tinted"
+            tabIndex={-1}
+            onPress={() => closeAndRun(onRename)}
+          />
+          <PillButton
+            label="Delete"
+            variant="danger"
+            tabIndex={-1}
+            onPress={() => closeAndRun(onDelete)}
+          />
+        </View>
+      )}
+    >
+      <PresetCard
+        preset={preset}
+        onPress={() => !isSwiped.current && onStart()}
+      >
+        <IconButton
+          label={`Rename ${preset.name}`}
+          icon={PencilIcon}
+          variant="plain"
+          onPress={onRename}
+        />
+        <IconButton
+          label={`Delete ${preset.name}`}
+          icon={TrashIcon}
+          variant="plain"
+          onPress={onDelete}
+        />
+      </PresetCard>
+    </Swipeable>
+  );
+}

@@ -1,0 +1,54 @@
+import {
+  useNavigation,
+  useRoute,
+  type RouteProp,
+} from '@react-navigation/native';
+import SearchXIcon from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { PillButton } from '../../components/PillButton';
+import { RemovalGuard } from '../../components/RemovalGuard';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { StackRoutes } from '../../types/routes';
+import { getLeaveWarning } from '../../utils/lossWarnings';
+import { ActiveSession } from './components/ActiveSession';
+import { useSessionRestore } from './useSessionRestore';
+
+export function SessionScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { controller } = useRuntime();
+  const { id } = useRoute<RouteProp<StackRoutes, 'Session'>>().params;
+  const snapshot = useAppSelector(({ session }) =>
+    session.snapshot?.id === id ? session.snapshot : null,
+  );
+  const isMissing = useSessionRestore(id);
+
+  if (snapshot) {
+    return (
+      <>
+        <ActiveSession key={id} snapshot={snapshot} />
+        <RemovalGuard
+          title="Leave this session?"
+          actionLabel="Leave"
+          getWarning={() => getLeaveWarning(snapshot)}
+          onRemove={() => controller.leaveSession()}
+        />
+      </>
+    );
+  }
+  return (
+    isMissing && (
+      <EmptyState
+        icon={SearchXIcon}
+        title="This timer isn’t on this device"
+        message="It has ended, or this is the host’s own address. Ask them for the link under Share."
+      >
+        <PillButton
+          label="Go to Home"
+          onPress={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
+        />
+      </EmptyState>
+    )
+  );
+}

@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { useSettings } from '../../../hooks/useSettings';
+import { useTimeInTitle } from '../../../hooks/useTimeInTitle';
+import { useTimerReadout } from '../../../hooks/useTimerReadout';
+import type { SessionSnapshot } from '../../../types/session';
+import { StandardView } from './StandardView';
+import { WallView } from './wall/WallView';
+
+/** Runs what both views need, and shows one of them. */
+export function ActiveSession({
+  snapshot,
+}: {
+  snapshot: SessionSnapshot;
+}): ReactNode {
+  const { appWindow, wakeLock } = useRuntime().services;
+  const [settings] = useSettings();
+  const isFocused = useIsFocused();
+  const readout = useTimerReadout(snapshot);
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  const shouldStayAwake = settings.keepAwake || isFullScreen;
+
+  useTimeInTitle(snapshot);
+  useEffect(
+    () => (shouldStayAwake ? wakeLock.acquire() : undefined),
+    [shouldStayAwake, wakeLock],
+  );
+  useEffect(
+    () =>
+      isFullScreen
+        ? appWindow?.enterFullScreen(() => setIsFullScreen(false))
+        : undefined,
+    [appWindow, isFullScreen],
+  );
+
+  return (
+    <View inert={!isFocused} style={StyleSheet.absoluteFill}>
+      {isFullScreen ? (
+        <WallView
+          snapshot={snapshot}
+          readout={readout}
+          onExit={() => setIsFullScreen(false)}
+        />
+      ) : (
+        <StandardView
+          snapshot={snapshot}
+          readout={readout}
+          onFullScreen={() => setIsFullScreen(true)}
+        />
+      )}
+    </View>
+  );
+}

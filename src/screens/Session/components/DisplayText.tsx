@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { FONTS } from '../../../constants/theme';
+
+interface DisplayTextProps extends TextProps {
+  size: number;
+  color: string;
+}
+
+const MIN_FONT_SIZE = 12;
+
+/** Heavy text sized by the space around it rather than by the user's font scale. */
+export function DisplayText({
+  size,
+  color,
+  style,
+  ...textProps
+}: DisplayTextProps): ReactNode {
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size));
+  return (
+    <Text
+      allowFontScaling={false}
+      {...textProps}
+      style={[
+        {
+          color,
+          fontSize,
+          lineHeight: fontSize * 1.2,
+          fontFamily: FONTS.extraBold,
+        },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import DownloadIcon from 'lucide-react-native/icons/download';
+import { useCallback, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { Lap } from '../../../../../protocol/sessionState';
+import { IconButton } from '../../../../components/IconButton';
+import { usePalette } from '../../../../hooks/usePalette';
+import type { TimerReadout } from '../../../../hooks/useTimerReadout';
+import { formatElapsed } from '../../../../timer/durationFormat';
+import {
+  getLastTotalMs,
+  getRunningLapMs,
+  type LapStatistics,
+} from '../../../../timer/laps';
+import { FigureRow } from '../FigureRow';
+import { LiveText } from '../LiveText';
+import { LapColumns, MAX_LAP_FONT_SCALE } from './LapColumns';
+import { useStyles } from './LapListHeader.styles';
+
+interface LapListHeaderProps {
+  laps: Lap[];
+  statistics: LapStatistics;
+  readout: TimerReadout;
+  onExport: () => void;
+}
+
+/** The summary, the column names and the running lap. */
+export function LapListHeader({
+  laps,
+  statistics,
+  readout,
+  onExport,
+}: LapListHeaderProps): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const lastTotalMs = getLastTotalMs(laps);
+  const formatRunningLap = useCallback(
+    (elapsedMs: number) => {
+      'worklet';
+      return formatElapsed(getRunningLapMs(elapsedMs, lastTotalMs));
+    },
+    [lastTotalMs],
+  );
+  const runningLap = (
+    <LiveText
+      label="Running lap"
+      readout={readout}
+      formatText={formatRunningLap}
+      fontSize={13 * Math.min(fontScale, MAX_LAP_FONT_SCALE)}
+      color={palette.accentInk}
+      textAlign="right"
+    />
+  );
+
+  return (
+    <View>
+      <View style={styles.summary}>
+        <View style={styles.figures}>
+          <FigureRow
+            figures={{
+              Fastest: formatElapsed(statistics.fastestMs),
+              Slowest: formatElapsed(statistics.slowestMs),
+              Average: formatElapsed(statistics.averageMs),
+            }}
+          />
+        </View>
+        <IconButton
+          label="Export"
+          icon={DownloadIcon}
+          variant="plain"
+          onPress={onExport}
+        />
+      </View>
+      <View style={styles.columnNames}>
+        <LapColumns
+          variant="caption"
+          tone="mutedInk"
+          cells={['#', 'Lap time', 'Total', 'From best']}
+        />
+      </View>
+      <View style={styles.runningLap}>
+        <LapColumns
+          variant="label"
+          tone="accentInk"
+          cells={[String(laps.length + 1), runningLap, '', 'Current']}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { MODE_LABELS, STATUS_LABELS } from '../../../../constants/labels';
+import { isMultiPhaseMode } from '../../../../timer/modes';
+import {
+  describePhase,
+  describeSetAndExercise,
+} from '../../../../utils/descriptions';
+import type { SessionViewProps } from '../../sessionViewProps';
+import { DisplayText } from '../DisplayText';
+import { useStyles } from './WallHeading.styles';
+
+export interface WallTextProps extends SessionViewProps {
+  unit: number;
+  color: string;
+}
+
+export function WallHeading({
+  snapshot: { state },
+  readout,
+  unit,
+  color,
+}: WallTextProps): ReactNode {
+  const styles = useStyles();
+  const { setup, phase, status } = readout;
+  const hasPhaseName = isMultiPhaseMode(setup.mode) || status === 'finished';
+  const detail = [
+    phase && describeSetAndExercise(setup.config, phase),
+    status === 'paused' && STATUS_LABELS.paused,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <View style={[styles.heading, { minHeight: 22 * unit }]}>
+      <DisplayText
+        role="heading"
+        testID={hasPhaseName ? 'phase' : undefined}
+        numberOfLines={1}
+        size={11 * unit}
+        color={color}
+      >
+        {hasPhaseName
+          ? describePhase(setup.config, phase)
+          : (state.title ?? MODE_LABELS[setup.mode])}
+      </DisplayText>
+      <DisplayText numberOfLines={2} size={7 * unit} color={color}>
+        {detail}
+      </DisplayText>
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { defineStyles } from '../../../../hooks/usePalette';
+
+export const useStyles = defineStyles(() => ({
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', justifyContent: 'space-between', gap: 12 },
+  stackedHeader: { flexDirection: 'column-reverse' },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    gap: 8,
+  },
+  timeArea: { flex: 1, pointerEvents: 'none' },
+  timeLayer: { ...StyleSheet.absoluteFillObject, justifyContent: 'center' },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 12,
+    paddingBottom: 4,
+  },
+  inlineControls: { width: '36%', minWidth: 290, maxWidth: 520 },
+  corner: { alignItems: 'flex-end' },
+}));

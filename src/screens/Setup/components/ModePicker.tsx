@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { TIMER_MODES, type TimerMode } from '../../../../protocol/sessionState';
+import { MODE_APPEARANCE } from '../../../components/modeAppearance';
+import { PillButton } from '../../../components/PillButton';
+import { Typography } from '../../../components/Typography';
+import { MODE_LABELS } from '../../../constants/labels';
+import type { SetupValues } from '../setupValues';
+import { useStyles } from './ModePicker.styles';
+
+const MODE_HINTS: Record<TimerMode, string> = {
+  stopwatch:
+    'Counts up in hundredths. Start on one device and stop on another.',
+  countdown: 'Counts down and alerts everyone at zero.',
+  interval: 'Alternates work and rest, with cues on every device.',
+  pomodoro: 'Alternates focus and breaks until you stop it.',
+  lap: 'Records each lap, with the fastest, slowest and average.',
+};
+
+export function ModePicker(): ReactNode {
+  const styles = useStyles();
+  const { field } = useController<SetupValues, 'mode'>({ name: 'mode' });
+  return (
+    <View style={styles.picker}>
+      <View role="radiogroup" aria-label="Mode" style={styles.chips}>
+        {TIMER_MODES.map(mode => (
+          <PillButton
+            key={mode}
+            role="radio"
+            aria-checked={mode === field.value}
+            label={MODE_LABELS[mode]}
+            icon={MODE_APPEARANCE[mode].icon}
+            variant={mode === field.value ? 'primary' : 'outline'}
+            onPress={() => field.onChange(mode)}
+            style={styles.chip}
+          />
+        ))}
+      </View>
+      <Typography variant="caption" tone="mutedInk">
+        {MODE_HINTS[field.value]}
+      </Typography>
+    </View>
+  );
+}
