@@ -1,10 +1,9 @@
-import { MIN_TOUCH_SIZE } from '../constants/theme';
 import { defineStyles } from '../hooks/usePalette';
 
 export const useStyles = defineStyles(palette => ({
   toast: {
-    maxWidth: '88%',
-    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: 500,
+    minHeight: 50,
     justifyContent: 'center',
     paddingHorizontal: 20,
     paddingVertical: 8,

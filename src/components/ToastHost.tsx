@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { PAGE_MARGIN } from '../constants/theme';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useRuntime } from '../hooks/useRuntime';
 import { isBoundaryCue } from '../timer/cues';
@@ -15,6 +16,8 @@ import { Typography } from './Typography';
 
 const BOUNDARY_TOAST_MS = 2500;
 const NOTICE_TOAST_MS = 5000;
+/** On a narrower screen the toast spans the header instead of cutting into its title. */
+const MAX_FULL_BAR_WIDTH = 540;
 
 /** Also announces `message` to a screen reader, once. */
 export function showToast(
@@ -28,9 +31,16 @@ export function showToast(
 
 function ToastMessage({ message }: { message: string | undefined }): ReactNode {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   return (
-    <View role="alert" style={styles.toast}>
-      <Typography variant="label" style={styles.text}>
+    <View
+      role="alert"
+      style={[
+        styles.toast,
+        width < MAX_FULL_BAR_WIDTH && { width: width - 2 * PAGE_MARGIN },
+      ]}
+    >
+      <Typography variant="strong" style={styles.text}>
         {message}
       </Typography>
     </View>
@@ -74,7 +84,7 @@ export function ToastHost(): ReactNode {
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + 10}
+      topOffset={insets.top + 8}
       swipeable={false}
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 160 }}
     />

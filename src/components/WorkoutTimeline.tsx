@@ -28,8 +28,9 @@ function buildPaths(config: ModeConfig): [PhaseKind, string][] {
 /** `children` are drawn over the bar. */
 export function WorkoutTimeline({
   config,
+  hasLegend,
   children,
-}: PropsWithChildren<{ config: ModeConfig }>): ReactNode {
+}: PropsWithChildren<{ config: ModeConfig; hasLegend: boolean }>): ReactNode {
   const styles = useStyles();
   const paths = useMemo(() => buildPaths(config), [config]);
   return (
@@ -47,21 +48,23 @@ export function WorkoutTimeline({
         </Svg>
         {children}
       </View>
-      <View aria-hidden style={styles.legend}>
-        {paths.map(([kind]) => (
-          <View key={kind} style={styles.legendItem}>
-            <View
-              style={[
-                styles.swatch,
-                { backgroundColor: PHASE_COLORS[kind].fill },
-              ]}
-            />
-            <Typography variant="caption" tone="mutedInk">
-              {PHASE_LABELS[kind]}
-            </Typography>
-          </View>
-        ))}
-      </View>
+      {hasLegend && (
+        <View aria-hidden style={styles.legend}>
+          {paths.map(([kind]) => (
+            <View key={kind} style={styles.legendItem}>
+              <View
+                style={[
+                  styles.swatch,
+                  { backgroundColor: PHASE_COLORS[kind].fill },
+                ]}
+              />
+              <Typography variant="caption" tone="mutedInk">
+                {PHASE_LABELS[kind]}
+              </Typography>
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

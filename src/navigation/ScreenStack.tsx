@@ -1,12 +1,13 @@
 import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { renderWithCrashBoundary } from '../components/CrashBoundary';
 import {
   deferComponent,
   preloadDeferredComponents,
 } from '../components/deferComponent';
 import { FONTS, type Palette } from '../constants/theme';
+import { useAppSelector } from '../hooks/useAppSelector';
 import { usePalette } from '../hooks/usePalette';
 import { useRuntime } from '../hooks/useRuntime';
 import { SessionScreen } from '../screens/Session/SessionScreen';
@@ -44,12 +45,24 @@ export function ScreenStack(): ReactNode {
     [deepLinks],
   );
 
+  const [isReady, setIsReady] = useState(false);
+  const isJoining = useAppSelector(
+    ({ session }) => session.joinAttempt?.status === 'joining',
+  );
+
+  useEffect(() => {
+    // A join by link gets the network first.
+    if (isReady && !isJoining) {
+      preloadDeferredComponents();
+    }
+  }, [isJoining, isReady]);
+
   return (
     <NavigationContainer
       linking={linking}
       theme={createNavigationTheme(palette)}
       documentTitle={{ enabled: false }}
-      onReady={preloadDeferredComponents}
+      onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}

@@ -20,13 +20,6 @@ export function listWorkoutPhases(config: ModeConfig): Phase[] {
   return listPhases({ mode: 'interval', config }, 0, Infinity);
 }
 
-export function hasSetsOrExercises({
-  sets = 1,
-  exercises = [],
-}: ModeConfig): boolean {
-  return sets > 1 || exercises.length > 0;
-}
-
 /** The names repeat over the rounds and restart with each set. */
 export function getExerciseName(
   { exercises = [] }: ModeConfig,

@@ -15,14 +15,19 @@ export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Joins the parts that are present with middle dots. */
+export function joinDetails(parts: (string | false | null)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 /** Whole seconds or minutes as "45 s" or "25 min"; anything else as a clock time. */
 function formatShortDuration(durationMs: number): string {
   if (durationMs < 60_000) {
-    return `${durationMs / 1000} s`;
+    return `${durationMs / 1000}\u00A0s`;
   }
   const isWholeMinutes = durationMs % 60_000 === 0 && durationMs < 100 * 60_000;
   return isWholeMinutes
-    ? `${durationMs / 60_000} min`
+    ? `${durationMs / 60_000}\u00A0min`
     : formatRemaining(durationMs);
 }
 
@@ -78,17 +83,14 @@ export function describePhase(config: ModeConfig, phase: Phase | null): string {
   );
 }
 
-/** For example "Set 2/3 · Squats". Empty when the phase has neither. */
-export function describeSetAndExercise(
-  config: ModeConfig,
+/** For example "Set 2/3". Null outside the sets and when there is only one. */
+export function describeSet(
+  { sets = 1 }: ModeConfig,
   phase: Phase,
-): string {
-  const { sets = 1 } = config;
+): string | null {
   const isInSet =
     sets > 1 && phase.kind !== 'warmup' && phase.kind !== 'cooldown';
-  return [isInSet && `Set ${phase.set}/${sets}`, getExerciseName(config, phase)]
-    .filter(Boolean)
-    .join(' · ');
+  return isInSet ? `Set ${phase.set}/${sets}` : null;
 }
 
 /** What follows `phase`: its exercise or its kind, and its length. */

@@ -83,7 +83,7 @@ export function HomeScreen(): ReactNode {
                 <EmptyState
                   icon={BookmarkIcon}
                   title="No presets yet – create a session"
-                  message="Save its setup, and it will be one tap away next time."
+                  message="Setups that you save are one tap away."
                 />
               </Card>
             )}

@@ -8,20 +8,22 @@ import { MODE_LABELS } from '../../../constants/labels';
 import { useOpenSession } from '../../../hooks/useOpenSession';
 import { useRecoveryRecords } from '../../../hooks/useRecoveryRecords';
 import type { RecoveryRecord } from '../../../types/records';
-import { describeSetup, formatCount } from '../../../utils/descriptions';
+import {
+  describeSetup,
+  formatCount,
+  joinDetails,
+} from '../../../utils/descriptions';
 import { useStyles } from './RecoveryList.styles';
 
 function describeRecovery({
   run: { state },
   isShared,
 }: RecoveryRecord): string {
-  return [
+  return joinDetails([
     state.title && MODE_LABELS[state.mode],
     state.laps.length > 0 && formatCount(state.laps.length, 'lap'),
     isShared ? `Code ${state.code}` : 'Not shared',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function RecoveryList(): ReactNode {

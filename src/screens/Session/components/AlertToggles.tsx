@@ -5,16 +5,20 @@ import VolumeXIcon from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
+import { PillButton } from '../../../components/PillButton';
 import { showToast } from '../../../components/ToastHost';
 import { HIDDEN_ALERTS_LABEL } from '../../../constants/labels';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSettings } from '../../../hooks/useSettings';
+import { useIsDesktopWindow } from '../useIsDesktopWindow';
 import { useStyles } from './AlertToggles.styles';
 
 export function AlertToggles(): ReactNode {
   const styles = useStyles();
   const { visibility } = useRuntime().services;
   const [{ sound, alertWhenHidden }, updateSettings] = useSettings();
+
+  const HiddenAlertsButton = useIsDesktopWindow() ? PillButton : IconButton;
 
   function toggleHiddenAlerts(): void {
     updateSettings({ alertWhenHidden: !alertWhenHidden });
@@ -24,7 +28,7 @@ export function AlertToggles(): ReactNode {
   return (
     <View style={styles.row}>
       {visibility.supportsBackgroundAlerts && (
-        <IconButton
+        <HiddenAlertsButton
           role="switch"
           aria-checked={alertWhenHidden}
           label={HIDDEN_ALERTS_LABEL}

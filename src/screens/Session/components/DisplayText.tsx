@@ -9,7 +9,7 @@ interface DisplayTextProps extends TextProps {
 
 const MIN_FONT_SIZE = 12;
 
-/** Heavy text sized by the space around it rather than by the user's font scale. */
+/** Heavy text sized by the space around it rather than by the user's font scale. It keeps its height when empty. */
 export function DisplayText({
   size,
   color,
@@ -17,6 +17,7 @@ export function DisplayText({
   ...textProps
 }: DisplayTextProps): ReactNode {
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size));
+  const lineHeight = Math.round(fontSize * 1.2);
   return (
     <Text
       allowFontScaling={false}
@@ -25,7 +26,8 @@ export function DisplayText({
         {
           color,
           fontSize,
-          lineHeight: fontSize * 1.2,
+          lineHeight,
+          minHeight: lineHeight,
           fontFamily: FONTS.extraBold,
         },
         style,

@@ -4,7 +4,9 @@ import { Typography } from '../../../components/Typography';
 import { STATUS_LABELS } from '../../../constants/labels';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { usePalette } from '../../../hooks/usePalette';
+import { hasControlRights } from '../../../utils/sessionRules';
 import type { SessionViewProps } from '../sessionViewProps';
+import { useIsDesktopWindow } from '../useIsDesktopWindow';
 import { useStyles } from './ElapsedCard.styles';
 import { MainTime } from './MainTime';
 
@@ -12,10 +14,12 @@ const MAX_STACKED_FONT_SIZE = 120;
 
 /** The timer card of the modes that count up. An expanded card fills its column. */
 export function ElapsedCard({
+  snapshot,
   readout,
   isExpanded,
 }: SessionViewProps & { isExpanded: boolean }): ReactNode {
   const styles = useStyles();
+  const isDesktopWindow = useIsDesktopWindow();
   const palette = usePalette();
   const [{ width, height }, handleLayout] = useMeasuredSize({
     width: 320,
@@ -38,6 +42,11 @@ export function ElapsedCard({
         maxFontSize={isExpanded ? height * 0.5 : MAX_STACKED_FONT_SIZE}
         color={palette.ink}
       />
+      {isDesktopWindow && hasControlRights(snapshot) && (
+        <Typography variant="caption" tone="mutedInk">
+          Space starts and pauses. L records a lap.
+        </Typography>
+      )}
     </Card>
   );
 }

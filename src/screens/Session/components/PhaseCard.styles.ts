@@ -4,18 +4,11 @@ import { defineStyles } from '../../../hooks/usePalette';
 
 export const useStyles = defineStyles(() => ({
   card: { flexGrow: 1, borderRadius: RADII.panel },
-  ringArea: { flexGrow: 1, minHeight: 190 },
+  ringArea: { flexGrow: 1, minHeight: 200 },
   layer: {
     ...StyleSheet.absoluteFillObject,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  detail: {
-    minHeight: 42,
-    paddingHorizontal: 16,
-    paddingBottom: 14,
-    fontSize: 22,
-    lineHeight: 28,
-    textAlign: 'center',
-  },
+  exercise: { marginHorizontal: 16, marginBottom: 16, textAlign: 'center' },
 }));

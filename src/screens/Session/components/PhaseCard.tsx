@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Typography } from '../../../components/Typography';
+import { useWindowDimensions, View } from 'react-native';
 import { STATUS_LABELS } from '../../../constants/labels';
 import { getPhaseColors } from '../../../constants/theme';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
-import { hasSetsOrExercises } from '../../../timer/workout';
+import { getExerciseName } from '../../../timer/workout';
 import {
   describePhase,
-  describeSetAndExercise,
+  describeSet,
+  joinDetails,
 } from '../../../utils/descriptions';
 import type { SessionViewProps } from '../sessionViewProps';
 import { DisplayText } from './DisplayText';
@@ -24,10 +24,15 @@ export function PhaseCard({ readout }: SessionViewProps): ReactNode {
     width: 280,
     height: 280,
   });
+  const { height: windowHeight } = useWindowDimensions();
   const { setup, phase, status } = readout;
   const { fill, ink } = getPhaseColors(phase);
   const ringSize = Math.max(0, Math.min(width, height) - 2 * RING_PADDING);
-  const detail = phase && describeSetAndExercise(setup.config, phase);
+  const exerciseSize = Math.min(width * 0.08, windowHeight * 0.055);
+  const caption = [
+    phase && describeSet(setup.config, phase),
+    (status === 'idle' || status === 'paused') && STATUS_LABELS[status],
+  ];
 
   return (
     <View style={[styles.card, { backgroundColor: fill }]}>
@@ -36,7 +41,11 @@ export function PhaseCard({ readout }: SessionViewProps): ReactNode {
           <ProgressRing readout={readout} size={ringSize} color={ink} />
         </View>
         <View style={styles.layer}>
-          <DisplayText testID="phase" size={ringSize * 0.09} color={ink}>
+          <DisplayText
+            testID={phase?.kind === 'countdown' ? undefined : 'phase'}
+            size={ringSize * 0.09}
+            color={ink}
+          >
             {describePhase(setup.config, phase)}
           </DisplayText>
           <MainTime
@@ -45,19 +54,15 @@ export function PhaseCard({ readout }: SessionViewProps): ReactNode {
             maxFontSize={ringSize}
             color={ink}
           />
-          <View style={{ height: ringSize * 0.11 }}>
-            {(status === 'idle' || status === 'paused') && (
-              <DisplayText size={ringSize * 0.07} color={ink}>
-                {STATUS_LABELS[status]}
-              </DisplayText>
-            )}
-          </View>
+          <DisplayText size={ringSize * 0.07} color={ink}>
+            {joinDetails(caption)}
+          </DisplayText>
         </View>
       </View>
-      {hasSetsOrExercises(setup.config) && (
-        <Typography variant="heading" style={[styles.detail, { color: ink }]}>
-          {detail}
-        </Typography>
+      {phase && setup.config.exercises && (
+        <DisplayText size={exerciseSize} color={ink} style={styles.exercise}>
+          {getExerciseName(setup.config, phase)}
+        </DisplayText>
       )}
     </View>
   );

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Card } from '../../../components/Card';
 import { WorkoutTimeline } from '../../../components/WorkoutTimeline';
-import { usePalette } from '../../../hooks/usePalette';
 import { useSettings } from '../../../hooks/useSettings';
 import { formatRemaining } from '../../../timer/durationFormat';
 import { isMultiPhaseMode } from '../../../timer/modes';
 import { getTotalMs } from '../../../timer/phases';
-import { describeNextPhase, describeRounds } from '../../../utils/descriptions';
+import { describeRounds } from '../../../utils/descriptions';
 import { formatTimeOfDay, getEndWallMs } from '../../../utils/timeOfDay';
 import type { SessionViewProps } from '../sessionViewProps';
 import { FigureRow } from './FigureRow';
@@ -16,52 +14,50 @@ import { TimelineCursor } from './TimelineCursor';
 import { TotalLeft } from './TotalLeft';
 import { UpcomingPhases } from './UpcomingPhases';
 
-/** What comes next, what is left and when it ends; at the finish, a summary. */
+const TALL_LIST_LENGTH = 8;
+
+/** What comes next, what is left and when it ends; at the finish, a summary. A tall card fills its column. */
 export function PhaseDetails({
   snapshot,
   readout,
-  showsSchedule,
-}: SessionViewProps & { showsSchedule: boolean }): ReactNode {
+  isTall,
+}: SessionViewProps & { isTall: boolean }): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
   const [{ clock24h }] = useSettings();
-  const { fontScale } = useWindowDimensions();
   const { setup, phase, status } = readout;
   const isWorkout = setup.mode === 'interval';
-  const totalMs = getTotalMs(setup);
-  const endTime = formatTimeOfDay(getEndWallMs(snapshot, phase), clock24h);
+  const hasEndTime = status === 'running' || status === 'finished';
 
   const figures: Record<string, ReactNode> = {};
-  if (phase && isMultiPhaseMode(setup.mode)) {
-    if (!showsSchedule) {
-      figures.Next = describeNextPhase(setup, phase);
-    }
-  } else {
-    figures.Length = formatRemaining(totalMs);
-  }
   if (isWorkout && phase) {
-    figures['Total left'] = (
-      <TotalLeft
-        readout={readout}
-        fontSize={15 * fontScale}
-        color={palette.ink}
-      />
-    );
+    figures['Total left'] = <TotalLeft readout={readout} />;
   } else if (isWorkout) {
     figures.Rounds = describeRounds(setup.config);
+    figures.Length = formatRemaining(getTotalMs(setup));
+  } else {
+    figures.Length = formatRemaining(
+      phase ? phase.endMs - phase.startMs : getTotalMs(setup),
+    );
   }
-  figures[phase ? 'Ends at' : 'Ended at'] =
-    status === 'running' || status === 'finished' ? endTime : '–';
+  figures[phase ? 'Ends at' : 'Ended at'] = hasEndTime
+    ? formatTimeOfDay(getEndWallMs(snapshot, phase), clock24h)
+    : '–';
 
   return (
-    <Card style={[styles.card, showsSchedule && phase && styles.expandedCard]}>
+    <Card style={[styles.card, isTall && styles.tallCard]}>
       <FigureRow figures={figures} />
       {isWorkout && (
-        <WorkoutTimeline config={setup.config}>
+        <WorkoutTimeline config={setup.config} hasLegend={isTall}>
           {phase && <TimelineCursor readout={readout} />}
         </WorkoutTimeline>
       )}
-      {showsSchedule && phase && <UpcomingPhases setup={setup} phase={phase} />}
+      {phase && isMultiPhaseMode(setup.mode) && (
+        <UpcomingPhases
+          setup={setup}
+          phase={phase}
+          maxCount={isTall ? TALL_LIST_LENGTH : 1}
+        />
+      )}
     </Card>
   );
 }

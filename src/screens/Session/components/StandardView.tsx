@@ -1,16 +1,20 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { deferComponent } from '../../../components/deferComponent';
 import { isCountUpMode } from '../../../timer/modes';
 import type { SessionViewProps } from '../sessionViewProps';
 import { ElapsedCard } from './ElapsedCard';
-import { LapPanel } from './laps/LapPanel';
 import { PhaseCard } from './PhaseCard';
 import { PhaseDetails } from './PhaseDetails';
 import { SessionHeader } from './SessionHeader';
 import { SessionNotices } from './SessionNotices';
 import { useStyles } from './StandardView.styles';
 import { TimerControls } from './TimerControls';
+
+const DeferredLapPanel = deferComponent(
+  async () => (await import('./laps/LapPanel')).LapPanel,
+);
 
 const MIN_TWO_COLUMN_WIDTH = 540;
 const MIN_TALL_HEIGHT = 520;
@@ -24,9 +28,13 @@ export function StandardView({
   const { width, height } = useWindowDimensions();
   const { snapshot } = viewProps;
   const isCountUp = isCountUpMode(snapshot.state.mode);
-  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH && width > height;
-  const needsFullHeightRing =
-    hasTwoColumns && !isCountUp && height < MIN_TALL_HEIGHT;
+  const isTall = height >= MIN_TALL_HEIGHT;
+  // A countdown has too few details to fill a tall second column.
+  const hasTwoColumns =
+    width >= MIN_TWO_COLUMN_WIDTH &&
+    width > height &&
+    !(isTall && snapshot.state.mode === 'countdown');
+  const needsFullHeightRing = hasTwoColumns && !isCountUp && !isTall;
 
   const notices = <SessionNotices snapshot={snapshot} />;
   const timer = isCountUp ? (
@@ -38,7 +46,7 @@ export function StandardView({
 
   return (
     <SafeAreaView style={styles.fill}>
-      <View style={styles.page}>
+      <View style={[styles.page, hasTwoColumns && styles.widePage]}>
         <SessionHeader snapshot={snapshot} onFullScreen={onFullScreen} />
         <View style={styles.columns}>
           {hasTwoColumns && (
@@ -52,7 +60,9 @@ export function StandardView({
               <>
                 {notices}
                 {!hasTwoColumns && timer}
-                <LapPanel {...viewProps} />
+                <View style={styles.fill}>
+                  <DeferredLapPanel {...viewProps} />
+                </View>
               </>
             ) : (
               <ScrollView
@@ -62,10 +72,7 @@ export function StandardView({
               >
                 {notices}
                 {!hasTwoColumns && timer}
-                <PhaseDetails
-                  {...viewProps}
-                  showsSchedule={hasTwoColumns && height >= MIN_TALL_HEIGHT}
-                />
+                <PhaseDetails {...viewProps} isTall={hasTwoColumns && isTall} />
               </ScrollView>
             )}
             {(!hasTwoColumns || needsFullHeightRing) && controls}

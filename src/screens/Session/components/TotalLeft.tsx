@@ -1,12 +1,15 @@
 import { useCallback, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { usePalette } from '../../../hooks/usePalette';
+import type { TimerReadout } from '../../../hooks/useTimerReadout';
 import { formatRemaining } from '../../../timer/durationFormat';
 import { getTotalMs } from '../../../timer/phases';
-import { LiveText, type LiveTextProps } from './LiveText';
+import { LiveText } from './LiveText';
 
-export function TotalLeft(
-  textProps: Omit<LiveTextProps, 'formatText' | 'label'>,
-): ReactNode {
-  const totalMs = getTotalMs(textProps.readout.setup);
+export function TotalLeft({ readout }: { readout: TimerReadout }): ReactNode {
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const totalMs = getTotalMs(readout.setup);
   const formatText = useCallback(
     (elapsedMs: number) => {
       'worklet';
@@ -14,5 +17,13 @@ export function TotalLeft(
     },
     [totalMs],
   );
-  return <LiveText {...textProps} label="Total left" formatText={formatText} />;
+  return (
+    <LiveText
+      label="Total left"
+      readout={readout}
+      formatText={formatText}
+      fontSize={15 * fontScale}
+      color={palette.ink}
+    />
+  );
 }

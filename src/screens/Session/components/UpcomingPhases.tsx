@@ -8,39 +8,42 @@ import { listPhases } from '../../../timer/workout';
 import { describeNextPhase } from '../../../utils/descriptions';
 import { useStyles } from './UpcomingPhases.styles';
 
-const LISTED_PHASE_COUNT = 7;
+interface UpcomingPhasesProps {
+  setup: TimerSetup;
+  phase: Phase;
+  maxCount: number;
+}
 
 export function UpcomingPhases({
   setup,
   phase,
-}: {
-  setup: TimerSetup;
-  phase: Phase;
-}): ReactNode {
+  maxCount,
+}: UpcomingPhasesProps): ReactNode {
   const styles = useStyles();
-  const phases = listPhases(setup, phase.startMs, LISTED_PHASE_COUNT);
   return (
     <View style={styles.list}>
-      <Typography variant="overline" tone="mutedInk">
-        Next
-      </Typography>
-      {phases.map(previousPhase => (
-        <View
-          key={previousPhase.endMs}
-          style={[
-            styles.row,
-            {
-              borderLeftColor: getPhaseColors(
-                getPhaseAt(setup, previousPhase.endMs),
-              ).fill,
-            },
-          ]}
-        >
-          <Typography variant="strong">
-            {describeNextPhase(setup, previousPhase)}
-          </Typography>
-        </View>
-      ))}
+      {listPhases(setup, phase.startMs, maxCount).map(
+        (previousPhase, index) => (
+          <View
+            key={index}
+            style={[
+              styles.row,
+              {
+                borderLeftColor: getPhaseColors(
+                  getPhaseAt(setup, previousPhase.endMs),
+                ).fill,
+              },
+            ]}
+          >
+            <Typography variant="caption" tone="mutedInk" style={styles.order}>
+              {index === 0 ? 'Next' : 'Then'}
+            </Typography>
+            <Typography variant="strong" style={styles.name}>
+              {describeNextPhase(setup, previousPhase)}
+            </Typography>
+          </View>
+        ),
+      )}
     </View>
   );
 }

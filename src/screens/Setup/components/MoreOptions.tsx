@@ -41,11 +41,7 @@ export function MoreOptions(): ReactNode {
             hint="Each round runs straight into the next"
           />
           <CountField name="sets" label="Sets" />
-          <DurationField
-            name="setBreakMs"
-            label="Set break"
-            hint="Replaces the rest between sets"
-          />
+          <DurationField name="setBreakMs" label="Set break" hint="Optional" />
           <SetupTextField
             multiline
             name="exercises"

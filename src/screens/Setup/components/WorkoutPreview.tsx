@@ -25,7 +25,7 @@ export function WorkoutPreview(): ReactNode {
       </FieldRow>
       <View style={styles.timeline}>
         {config ? (
-          <WorkoutTimeline config={config} />
+          <WorkoutTimeline hasLegend config={config} />
         ) : (
           <Typography variant="caption" tone="mutedInk">
             The timeline appears once every field is valid.

@@ -5,20 +5,19 @@ import {
   type TypographyProps,
 } from '../../../../components/Typography';
 import { useStyles } from './LapColumns.styles';
+import { useLapFontSize } from './useLapFontSize';
 
 interface LapColumnsProps extends Pick<TypographyProps, 'tone' | 'variant'> {
   /** The lap's number, its time, the total and the difference. */
   cells: [ReactNode, ReactNode, ReactNode, ReactNode];
 }
 
-/** Three times fit on one line up to this text scale. */
-export const MAX_LAP_FONT_SCALE = 1.4;
-
 export function LapColumns({
   cells,
   ...textProps
 }: LapColumnsProps): ReactNode {
   const styles = useStyles();
+  const fontSize = useLapFontSize();
   return (
     <View style={styles.row}>
       {cells.map((cell, index) => {
@@ -27,8 +26,16 @@ export function LapColumns({
           <Typography
             key={index}
             {...textProps}
-            maxFontSizeMultiplier={MAX_LAP_FONT_SCALE}
-            style={[cellStyle, styles.digits, index > 0 && styles.timeText]}
+            allowFontScaling={false}
+            style={[
+              cellStyle,
+              styles.digits,
+              textProps.variant === 'label' && {
+                fontSize,
+                lineHeight: fontSize * 1.3,
+              },
+              index > 0 && styles.timeText,
+            ]}
           >
             {cell}
           </Typography>

@@ -1,6 +1,6 @@
 import DownloadIcon from 'lucide-react-native/icons/download';
 import { useCallback, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Lap } from '../../../../../protocol/sessionState';
 import { IconButton } from '../../../../components/IconButton';
 import { usePalette } from '../../../../hooks/usePalette';
@@ -13,8 +13,9 @@ import {
 } from '../../../../timer/laps';
 import { FigureRow } from '../FigureRow';
 import { LiveText } from '../LiveText';
-import { LapColumns, MAX_LAP_FONT_SCALE } from './LapColumns';
+import { LapColumns } from './LapColumns';
 import { useStyles } from './LapListHeader.styles';
+import { useLapFontSize } from './useLapFontSize';
 
 interface LapListHeaderProps {
   laps: Lap[];
@@ -32,7 +33,7 @@ export function LapListHeader({
 }: LapListHeaderProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const fontSize = useLapFontSize();
   const lastTotalMs = getLastTotalMs(laps);
   const formatRunningLap = useCallback(
     (elapsedMs: number) => {
@@ -46,7 +47,7 @@ export function LapListHeader({
       label="Running lap"
       readout={readout}
       formatText={formatRunningLap}
-      fontSize={13 * Math.min(fontScale, MAX_LAP_FONT_SCALE)}
+      fontSize={fontSize}
       color={palette.accentInk}
       textAlign="right"
     />

@@ -3,7 +3,6 @@ import FlagIcon from 'lucide-react-native/icons/flag';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Card } from '../../../../components/Card';
-import { deferComponent } from '../../../../components/deferComponent';
 import { EmptyState } from '../../../../components/EmptyState';
 import {
   getDisplayedLapMs,
@@ -14,13 +13,10 @@ import {
 } from '../../../../timer/laps';
 import { hasControlRights } from '../../../../utils/sessionRules';
 import type { SessionViewProps } from '../../sessionViewProps';
+import { ExportDialog } from './ExportDialog';
 import { LapListHeader } from './LapListHeader';
 import { useStyles } from './LapPanel.styles';
 import { LapRow } from './LapRow';
-
-const DeferredExportDialog = deferComponent(
-  async () => (await import('./ExportDialog')).ExportDialog,
-);
 
 /** Otherwise FlashList scrolls a lap added at the top out of view. */
 const SCROLL_ANCHORING = { disabled: true };
@@ -91,10 +87,7 @@ export function LapPanel({ snapshot, readout }: SessionViewProps): ReactNode {
         }}
       />
       {isExporting && (
-        <DeferredExportDialog
-          state={state}
-          onClose={() => setIsExporting(false)}
-        />
+        <ExportDialog state={state} onClose={() => setIsExporting(false)} />
       )}
     </Card>
   );

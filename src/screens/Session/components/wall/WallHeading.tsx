@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MODE_LABELS, STATUS_LABELS } from '../../../../constants/labels';
 import { isMultiPhaseMode } from '../../../../timer/modes';
+import { getExerciseName } from '../../../../timer/workout';
 import {
   describePhase,
-  describeSetAndExercise,
+  describeSet,
+  joinDetails,
 } from '../../../../utils/descriptions';
 import type { SessionViewProps } from '../../sessionViewProps';
 import { DisplayText } from '../DisplayText';
@@ -24,12 +26,11 @@ export function WallHeading({
   const styles = useStyles();
   const { setup, phase, status } = readout;
   const hasPhaseName = isMultiPhaseMode(setup.mode) || status === 'finished';
-  const detail = [
-    phase && describeSetAndExercise(setup.config, phase),
+  const detail = joinDetails([
+    phase && describeSet(setup.config, phase),
+    phase && getExerciseName(setup.config, phase),
     status === 'paused' && STATUS_LABELS.paused,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   return (
     <View style={[styles.heading, { minHeight: 22 * unit }]}>
       <DisplayText

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { defineStyles } from '../../../../hooks/usePalette';
 
-export const useStyles = defineStyles(() => ({
+export const useStyles = defineStyles(palette => ({
   fill: { flex: 1 },
   header: { flexDirection: 'row', justifyContent: 'space-between', gap: 12 },
   stackedHeader: { flexDirection: 'column-reverse' },
@@ -19,6 +19,7 @@ export const useStyles = defineStyles(() => ({
     gap: 12,
     paddingBottom: 4,
   },
-  inlineControls: { width: '36%', minWidth: 290, maxWidth: 520 },
+  inlineControls: { width: '36%', minWidth: 300, maxWidth: 520 },
+  controls: { padding: 4, borderRadius: 36, backgroundColor: palette.page },
   corner: { alignItems: 'flex-end' },
 }));

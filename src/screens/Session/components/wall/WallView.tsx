@@ -40,7 +40,7 @@ export function WallView({
   const controls = hasControlRights(snapshot) && (
     <FadingView
       isVisible={areControlsVisible}
-      style={isLandscape && styles.inlineControls}
+      style={[styles.controls, isLandscape && styles.inlineControls]}
     >
       <TimerControls snapshot={snapshot} readout={readout} />
     </FadingView>

@@ -1,0 +1,12 @@
+import { useWindowDimensions } from 'react-native';
+import { useRuntime } from '../../hooks/useRuntime';
+
+const MIN_DESKTOP_WIDTH = 1200;
+
+/** Whether there is room for extra labels, and most likely a keyboard. */
+export function useIsDesktopWindow(): boolean {
+  const { appWindow } = useRuntime().services;
+  return (
+    useWindowDimensions().width >= MIN_DESKTOP_WIDTH && appWindow !== undefined
+  );
+}
