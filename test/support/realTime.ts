@@ -1,9 +1,7 @@
+import { timeoutScheduler } from '../../src/services/phone/timeoutScheduler';
 import type { Timeline } from './virtualTime';
 
 export const realTime: Timeline = {
+  ...timeoutScheduler,
   getNowMs: () => performance.now(),
-  setTimer(callback, delayMs) {
-    const timer = setTimeout(callback, delayMs);
-    return () => clearTimeout(timer);
-  },
 };
