@@ -46,11 +46,17 @@ export class SocketConnection implements Connection {
   }
 
   send(frame: Frame): void {
-    if (this.socket.bufferedAmount <= MAX_BUFFERED_BYTES) {
+    if (this.checkBacklog()) {
       this.socket.send(frame, TEXT_FRAME);
-    } else if (!this.isHost) {
-      // A slow host only loses the frame: its guests cause the backlog, and they retry.
-      this.socket.terminate();
+    }
+  }
+
+  sendInFragments(head: Frame, tail: Frame): void {
+    if (this.checkBacklog()) {
+      this.stream.cork();
+      this.socket.send(head, { fin: false, ...TEXT_FRAME });
+      this.socket.send(tail, TEXT_FRAME);
+      this.stream.uncork();
     }
   }
 
@@ -60,6 +66,16 @@ export class SocketConnection implements Connection {
 
   private get isHost(): boolean {
     return this.member?.participant.role === 'host';
+  }
+
+  /** Returns whether the buffer can take another frame. Disconnects a guest that has fallen behind. */
+  private checkBacklog(): boolean {
+    const hasCapacity = this.socket.bufferedAmount <= MAX_BUFFERED_BYTES;
+    // A slow host only loses the frame: its guests cause the backlog, and they retry.
+    if (!hasCapacity && !this.isHost) {
+      this.socket.terminate();
+    }
+    return hasCapacity;
   }
 
   private handleFrame(frame: Buffer): void {

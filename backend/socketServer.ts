@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
+import { setTimeout } from 'node:timers';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { RELAY_PATH } from '../protocol/clientMessages';
 import { MAX_HOST_FRAME_BYTES } from '../protocol/limits';
@@ -37,7 +38,7 @@ function createEnvironment(publicUrl: string | undefined): RelayEnvironment {
       const timer = setTimeout(callback, delayMs);
       return () => clearTimeout(timer);
     },
-    encodeMessage: message => Buffer.from(JSON.stringify(message)),
+    encodeBroadcast: text => Buffer.from(text),
     hashSecret: secret =>
       createHash('sha256')
         .update(secret)

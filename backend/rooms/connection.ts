@@ -1,4 +1,4 @@
-import type { Participant, RelayMessage } from '../../protocol/relayMessages';
+import type { Participant } from '../../protocol/relayMessages';
 import type { Room } from './room';
 
 /** A serialised message, in whichever form the transport writes fastest. */
@@ -11,6 +11,8 @@ export interface Connection {
   /** Set by a successful `join`. */
   member: Member | null;
   send(frame: Frame): void;
+  /** Sends one message that is the concatenation of both parts. */
+  sendInFragments(head: Frame, tail: Frame): void;
   close(): void;
 }
 
@@ -33,7 +35,8 @@ export interface RelayEnvironment {
   /** Monotonic. */
   getNowMs(): number;
   setTimer(callback: () => void, delayMs: number): () => void;
-  encodeMessage(message: RelayMessage): Frame;
+  /** Prepares a frame once for many recipients. */
+  encodeBroadcast(text: string): Frame;
   /** One-way; the result is disclosed to guests. */
   hashSecret(secret: string): string;
 }

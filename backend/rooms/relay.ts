@@ -163,21 +163,15 @@ export class Relay {
     this.answerJoin(connection.member);
   }
 
-  private answerJoin({
-    connection,
-    connectionId,
-    room,
-    participant: { role },
-  }: Member): void {
+  private answerJoin(member: Member): void {
+    const { connection, connectionId, room } = member;
+    const { role } = member.participant;
     if (role === 'host' && !room.acceptsNewcomers) {
       // The host keeps this room, so that its own guests can rejoin by tag.
       this.sendError(connection, 'code-taken');
       return;
     }
-    this.sendMessage(connection, {
-      ...room.createPresence(),
-      publicUrl: this.environment.publicUrl,
-    });
+    room.sendPresence(member);
     if (role === 'guest') {
       room.sendToHost({ type: 'joined', from: connectionId });
     }
@@ -194,6 +188,6 @@ export class Relay {
   }
 
   private sendMessage(connection: Connection, message: RelayMessage): void {
-    connection.send(this.environment.encodeMessage(message));
+    connection.send(JSON.stringify(message));
   }
 }

@@ -4,7 +4,7 @@ import type {
   RelayMessage,
   RelayMessageOf,
 } from '../../protocol/relayMessages';
-import type { Member, RelayEnvironment } from './connection';
+import type { Frame, Member, RelayEnvironment } from './connection';
 
 /** Larger rooms batch presence for longer, which keeps joining roughly linear. */
 const PRESENCE_DELAY_PER_MEMBER_MS = 10;
@@ -16,7 +16,8 @@ export class Room {
   /** Keyed by connection id, in join order. */
   readonly guests = new Map<string, Member>();
   readonly guestsByClientId = new Map<string, Member>();
-  private announcedParticipants: Participant[] = [];
+  private listFragment: Frame | null = null;
+  private isListUnannounced = false;
   private cancelPresenceUpdate: (() => void) | null = null;
 
   constructor(
@@ -39,12 +40,18 @@ export class Room {
         this.guestsByClientId.set(member.clientId, member);
       }
     }
+    if (member === this.host || this.memberCount <= MAX_PRESENCE_LIST_LENGTH) {
+      this.invalidateList();
+    }
     if (this.memberCount > 1) {
       this.schedulePresenceUpdate();
     }
   }
 
   removeMember(member: Member): void {
+    if (this.listParticipants().includes(member.participant)) {
+      this.invalidateList();
+    }
     if (member === this.host) {
       this.host = null;
     } else {
@@ -71,12 +78,16 @@ export class Room {
   }
 
   sendToHost(message: RelayMessage): void {
-    this.host?.connection.send(this.environment.encodeMessage(message));
+    this.host?.connection.send(JSON.stringify(message));
   }
 
   /** Sends to every guest when `connectionIds` is undefined. */
   sendToGuests(message: RelayMessage, connectionIds?: readonly string[]): void {
-    const frame = this.environment.encodeMessage(message);
+    const text = JSON.stringify(message);
+    const frame =
+      connectionIds?.length === 1
+        ? text
+        : this.environment.encodeBroadcast(text);
     const recipients = connectionIds
       ? [...new Set(connectionIds)].map(connectionId =>
           this.guests.get(connectionId),
@@ -87,24 +98,17 @@ export class Room {
     }
   }
 
-  createPresence(): RelayMessageOf<'presence'> & {
-    participants: Participant[];
-  } {
-    const participants: Participant[] = [];
-    for (const member of this.iterateMembers()) {
-      if (participants.length === MAX_PRESENCE_LIST_LENGTH) {
-        break;
-      }
-      participants.push(member.participant);
-    }
-    return {
-      type: 'presence',
-      participants,
-      count: this.memberCount,
-      hostTag: this.hostTag,
-      hostConnected: this.host !== null,
-      acceptsNewcomers: this.acceptsNewcomers,
-    };
+  /** Answers a joiner. The list is encoded once and sent as a fragment, because a crowd gets the same one. */
+  sendPresence({ connection }: Member): void {
+    const { publicUrl, encodeBroadcast } = this.environment;
+    this.listFragment ??= encodeBroadcast(
+      `,"participants":${JSON.stringify(this.listParticipants())}}`,
+    );
+    const summary = JSON.stringify({
+      publicUrl,
+      ...this.createPresenceSummary(),
+    });
+    connection.sendInFragments(summary.slice(0, -1), this.listFragment);
   }
 
   schedulePresenceUpdate(): void {
@@ -118,21 +122,41 @@ export class Room {
   }
 
   private sendPresenceUpdate(): void {
+    const hasList =
+      this.isListUnannounced || this.memberCount <= MAX_PRESENCE_LIST_LENGTH;
+    const update = {
+      ...this.createPresenceSummary(),
+      participants: hasList ? this.listParticipants() : undefined,
+    };
     this.cancelPresenceUpdate = null;
-    const { participants, ...summary } = this.createPresence();
-    const isListUnchanged =
-      participants.length === this.announcedParticipants.length &&
-      participants.every(
-        (participant, index) =>
-          participant === this.announcedParticipants[index],
-      );
-    this.announcedParticipants = participants;
-
-    const canOmitList =
-      isListUnchanged && participants.length === MAX_PRESENCE_LIST_LENGTH;
-    const update = canOmitList ? summary : { ...summary, participants };
+    this.isListUnannounced = false;
     this.sendToHost(update);
     this.sendToGuests(update);
+  }
+
+  private createPresenceSummary(): RelayMessageOf<'presence'> {
+    return {
+      type: 'presence',
+      count: this.memberCount,
+      hostTag: this.hostTag,
+      hostConnected: this.host !== null,
+      acceptsNewcomers: this.acceptsNewcomers,
+    };
+  }
+
+  private listParticipants(): Participant[] {
+    const participants: Participant[] = [];
+    for (const member of this.iterateMembers()) {
+      if (participants.push(member.participant) === MAX_PRESENCE_LIST_LENGTH) {
+        break;
+      }
+    }
+    return participants;
+  }
+
+  private invalidateList(): void {
+    this.listFragment = null;
+    this.isListUnannounced = true;
   }
 
   private *iterateMembers(): Generator<Member> {

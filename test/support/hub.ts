@@ -39,7 +39,7 @@ export class Hub {
         relayId: `relay-${this.startCount}`,
         getNowMs: () => originMs + timeline.getNowMs() * clockRate,
         setTimer: (callback, delayMs) => timeline.setTimer(callback, delayMs),
-        encodeMessage: message => JSON.stringify(message),
+        encodeBroadcast: text => text,
         hashSecret(secret) {
           if (!knownSecrets.includes(secret)) {
             knownSecrets.push(secret);

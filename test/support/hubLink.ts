@@ -80,6 +80,10 @@ class HubConnection implements Connection {
     );
   }
 
+  sendInFragments(head: Frame, tail: Frame): void {
+    this.send(`${head}${tail}`);
+  }
+
   close(): void {
     this.delayLines.downlink(() => this.abort());
   }
