@@ -1,10 +1,7 @@
 import type { Duplex } from 'node:stream';
 import { WebSocket } from 'ws';
 import { parseClientMessage } from '../protocol/clientMessages';
-import {
-  HEARTBEAT_INTERVAL_MS,
-  MAX_GUEST_FRAME_BYTES,
-} from '../protocol/limits';
+import { MAX_GUEST_FRAME_BYTES } from '../protocol/limits';
 import { chargeMessage, createMessageBucket } from './limits/messageRate';
 import type { Connection, Frame, Member } from './rooms/connection';
 import type { Relay } from './rooms/relay';
@@ -26,24 +23,6 @@ export class SocketConnection implements Connection {
     readonly address: string,
     private readonly relay: Relay,
   ) {}
-
-  start(): void {
-    const heartbeatTimer = setInterval(
-      () => this.checkLiveness(),
-      HEARTBEAT_INTERVAL_MS,
-    );
-    // With the default binaryType, ws delivers each message as one Buffer.
-    this.socket.on('message', (frame: Buffer) => this.handleFrame(frame));
-    this.socket.on('ping', () => this.chargePing());
-    this.socket.on('pong', () => {
-      this.unansweredPingCount = 0;
-    });
-    this.socket.on('close', () => {
-      clearInterval(heartbeatTimer);
-      this.relay.removeConnection(this);
-    });
-    this.relay.sendHeartbeat(this);
-  }
 
   send(frame: Frame): void {
     if (this.checkBacklog()) {
@@ -78,7 +57,7 @@ export class SocketConnection implements Connection {
     return hasCapacity;
   }
 
-  private handleFrame(frame: Buffer): void {
+  handleFrame(frame: Buffer): void {
     if (this.socket.readyState !== WebSocket.OPEN) {
       return;
     }
@@ -95,13 +74,17 @@ export class SocketConnection implements Connection {
   }
 
   /** ws answers each protocol ping, so pings count toward the message rate. */
-  private chargePing(): void {
+  chargePing(): void {
     if (!this.messageBucket.tryRemoveTokens(1)) {
       this.socket.terminate();
     }
   }
 
-  private checkLiveness(): void {
+  handlePong(): void {
+    this.unansweredPingCount = 0;
+  }
+
+  checkLiveness(): void {
     if (this.unansweredPingCount >= MAX_UNANSWERED_PING_COUNT) {
       this.socket.terminate();
       return;

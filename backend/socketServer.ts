@@ -1,10 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
-import { setTimeout } from 'node:timers';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { RELAY_PATH } from '../protocol/clientMessages';
 import { MAX_HOST_FRAME_BYTES } from '../protocol/limits';
+import { HeartbeatSchedule } from './heartbeatSchedule';
 import { createAddressResolver } from './limits/clientAddress';
 import { createCodeLimiter } from './limits/codeLimiter';
 import { SocketCounter } from './limits/socketCounter';
@@ -63,19 +63,63 @@ export function createSocketServer(settings: ServerSettings): SocketServer {
     maxPayload: MAX_HOST_FRAME_BYTES,
   });
 
+  const connections = new Map<WebSocket, SocketConnection>();
+  const heartbeats = new HeartbeatSchedule();
+
+  // The listeners are shared, because closures for each socket would add about 0.5 KiB to it.
+  function handleMessage(this: WebSocket, frame: Buffer): void {
+    connections.get(this)?.handleFrame(frame);
+  }
+  function handlePing(this: WebSocket): void {
+    connections.get(this)?.chargePing();
+  }
+  function handlePong(this: WebSocket): void {
+    connections.get(this)?.handlePong();
+  }
+  function handleClose(this: WebSocket): void {
+    const connection = connections.get(this);
+    if (connection) {
+      connections.delete(this);
+      heartbeats.removeConnection(connection);
+      socketCounter.removeSocket(connection.address);
+      relay.removeConnection(connection);
+    }
+  }
+
+  function acceptSocket(socket: WebSocket, request: IncomingMessage): void {
+    socket.on('error', ignoreSocketError);
+    const connection = new SocketConnection(
+      socket,
+      request.socket,
+      resolveAddress(request),
+      relay,
+    );
+    if (!socketCounter.tryAddSocket(connection.address)) {
+      relay.refuseConnection(connection, 'too-many-sockets');
+      return;
+    }
+    connections.set(socket, connection);
+    heartbeats.addConnection(connection);
+    socket
+      .on('message', handleMessage)
+      .on('ping', handlePing)
+      .on('pong', handlePong)
+      .on('close', handleClose);
+    relay.sendHeartbeat(connection);
+  }
+
   return {
     relay,
     handleUpgrade(request, stream, head) {
       if (!server.shouldHandle(request)) {
         return false;
       }
-      server.handleUpgrade(request, stream, head, socket =>
-        acceptSocket(socket, stream, resolveAddress(request)),
-      );
+      server.handleUpgrade(request, stream, head, acceptSocket);
       return true;
     },
     close() {
       server.close();
+      heartbeats.stop();
       server.clients.forEach(socket => socket.close(CLOSE_GOING_AWAY));
       setTimeout(
         () => server.clients.forEach(socket => socket.terminate()),
@@ -83,19 +127,4 @@ export function createSocketServer(settings: ServerSettings): SocketServer {
       ).unref();
     },
   };
-
-  function acceptSocket(
-    socket: WebSocket,
-    stream: Duplex,
-    address: string,
-  ): void {
-    socket.on('error', ignoreSocketError);
-    const connection = new SocketConnection(socket, stream, address, relay);
-    if (!socketCounter.tryAddSocket(address)) {
-      relay.refuseConnection(connection, 'too-many-sockets');
-      return;
-    }
-    socket.on('close', () => socketCounter.removeSocket(address));
-    connection.start();
-  }
 }
