@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { usePalette } from '../hooks/usePalette';
+import { Glyph } from './Glyph';
 import { useStyles } from './IconButton.styles';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -30,7 +31,7 @@ export function IconButton({
       {...touchableProps}
       style={[styles.button, variant !== 'plain' && styles[variant], style]}
     >
-      <Icon size={20} color={colors[variant]} />
+      <Glyph icon={Icon} size={20} color={colors[variant]} />
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { usePalette } from '../hooks/usePalette';
+import { Glyph } from './Glyph';
 import { useStyles } from './PillButton.styles';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
@@ -37,7 +38,8 @@ export function PillButton({
       style={[styles.pill, styles[variant], isLarge && styles.large, style]}
     >
       {Icon && (
-        <Icon
+        <Glyph
+          icon={Icon}
           size={isLarge ? 20 : 18}
           color={palette[tone]}
           strokeWidth={2.25}

@@ -2,12 +2,13 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import HouseIcon from 'lucide-react-native/icons/house';
 import LogInIcon from 'lucide-react-native/icons/log-in';
 import SettingsIcon from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { renderWithCrashBoundary } from '../components/CrashBoundary';
@@ -40,6 +41,16 @@ export function MainTabs(): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused && !wasFocused) {
+    setWasFocused(true);
+  }
+  // A session opens above fresh tabs, and rendering them would delay its first frame.
+  if (!wasFocused) {
+    return null;
+  }
+
   const layoutOptions: BottomTabNavigationOptions =
     width >= MIN_SIDEBAR_WIDTH && height >= MIN_SIDEBAR_HEIGHT
       ? {

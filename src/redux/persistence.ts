@@ -38,3 +38,21 @@ export async function restoreStoredState(
   store.dispatch(settingsActions.restoreSettings(settings));
   store.dispatch(presetActions.restorePresets(presets));
 }
+
+/** Mirrors the changes that other tabs make. */
+export function watchOtherTabs(store: AppStore, records: RecordStores): void {
+  records.presets.onExternalChange(async id => {
+    const preset = await records.presets.load(id);
+    store.dispatch(
+      preset
+        ? presetActions.restorePresets([preset])
+        : presetActions.evictPreset(id),
+    );
+  });
+  records.settings.onExternalChange(async id => {
+    const settings = await records.settings.load(id);
+    if (settings) {
+      store.dispatch(settingsActions.restoreSettings(settings));
+    }
+  });
+}

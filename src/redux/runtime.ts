@@ -4,7 +4,11 @@ import {
   type RecordStores,
 } from '../services/storage/recordStores';
 import type { Services } from '../types/services';
-import { createPersistenceMiddleware, restoreStoredState } from './persistence';
+import {
+  createPersistenceMiddleware,
+  restoreStoredState,
+  watchOtherTabs,
+} from './persistence';
 import { sessionActions } from './slices/sessionSlice';
 import { storageActions } from './slices/storageSlice';
 import { createAppStore, type AppStore } from './store';
@@ -25,11 +29,8 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     store.dispatch(storageActions.reportProblem(problem)),
   );
 
-  const restoreState = (): Promise<void> =>
-    restoreStoredState(store, records, services.identity);
-  await restoreState();
-  records.presets.onExternalChange(restoreState);
-  records.settings.onExternalChange(restoreState);
+  await restoreStoredState(store, records, services.identity);
+  watchOtherTabs(store, records);
 
   let { settings } = store.getState();
   const controller = new SessionController(services, records, () => settings);

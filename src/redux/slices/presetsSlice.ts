@@ -9,8 +9,10 @@ export const presetsSlice = createSlice({
   name: 'presets',
   initialState: adapter.getInitialState(),
   reducers: {
-    /** For values read from storage, which are not written back. */
-    restorePresets: adapter.setAll,
+    // These two mirror storage, so they are not written back.
+    restorePresets: adapter.setMany,
+    evictPreset: adapter.removeOne,
+
     savePreset: adapter.setOne,
     deletePreset: adapter.removeOne,
   },

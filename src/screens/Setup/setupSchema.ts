@@ -61,8 +61,17 @@ export function parseModeConfig(values: SetupValues): ModeConfig | null {
 }
 
 /** Lazy because the selected mode decides which fields count. */
-export const setupSchema = lazy((values: SetupValues) => mixed<SetupValues>().required().test((_, context) => {
-  const results = { ...parseConfigFields(values), title: parseText(values.title, MAX_TITLE_LENGTH) };
-  const errors = Object.entries(results).flatMap(([path, { error }]) => (error ? [context.createError({ path, message: error })] : []));
-  return errors.length === 0 || new ValidationError(errors);
-}));
+export const setupSchema = lazy((values: SetupValues) =>
+  mixed<SetupValues>()
+    .required()
+    .test((_, context) => {
+      const results = {
+        ...parseConfigFields(values),
+        title: parseText(values.title, MAX_TITLE_LENGTH),
+      };
+      const errors = Object.entries(results).flatMap(([path, { error }]) =>
+        error ? [context.createError({ path, message: error })] : [],
+      );
+      return errors.length === 0 || new ValidationError(errors);
+    }),
+);

@@ -1,8 +1,10 @@
 import { getSoundFileName } from '../../constants/sounds';
 import { CUE_KINDS, type CueKind } from '../../timer/cues';
 import type { SoundPlayer } from '../../types/services';
-import { Emitter } from '../../utils/emitter';
-import { listenToEvents } from './domEvents';
+import type { Cancel } from '../../types/time';
+import { AudioOutput } from './audioOutput';
+
+const MAX_LATENESS_MS = 1000;
 
 function getSoundUrl(kind: CueKind): string {
   return new URL(
@@ -11,20 +13,28 @@ function getSoundUrl(kind: CueKind): string {
   ).href;
 }
 
+function startBuffer(
+  context: AudioContext,
+  buffer: AudioBuffer,
+  delayMs: number,
+): Cancel {
+  const { currentTime, outputLatency = 0 } = context;
+  const startTime = currentTime + Math.max(0, delayMs / 1000 - outputLatency);
+  const source = context.createBufferSource();
+  source.buffer = buffer;
+  source.connect(context.destination);
+  source.start(startTime);
+  return () => {
+    if (context.currentTime < startTime) {
+      source.stop();
+    }
+  };
+}
+
 /** Plays cues on the audio clock, which a busy or hidden page does not delay. */
 export function createBrowserSound(): SoundPlayer {
-  const stateChanges = new Emitter();
+  const output = new AudioOutput();
   const buffers = new Map<CueKind, AudioBuffer>();
-  let context: AudioContext | null = null;
-
-  /** Opens the audio device on first use only. */
-  function getContext(): AudioContext {
-    if (!context) {
-      context = new AudioContext();
-      context.onstatechange = () => stateChanges.emit();
-    }
-    return context;
-  }
 
   async function loadBuffer(kind: CueKind): Promise<void> {
     const response = await fetch(getSoundUrl(kind), { priority: 'low' });
@@ -42,44 +52,32 @@ export function createBrowserSound(): SoundPlayer {
     );
   }
 
-  function requestUnlock(): void {
-    if (context && context.state !== 'running') {
-      void context.resume();
-    }
-  }
-
   requestAnimationFrame(loadMissingBuffers);
-  // A touch-down is not enough: browsers allow audio only once a tap has ended.
-  listenToEvents(document, ['click', 'keyup'], requestUnlock);
 
   return {
+    autoplayPolicy: output,
     scheduleCue(kind, delayMs) {
-      const audioContext = getContext();
+      const dueMs = performance.now() + delayMs;
+      const context = output.getContext();
       const buffer = buffers.get(kind);
       if (!buffer) {
         loadMissingBuffers();
-      }
-      // A suspended context would hold the cue and play it late.
-      if (!buffer || audioContext.state !== 'running') {
         return () => {};
       }
-      const { currentTime, outputLatency = 0 } = audioContext;
-      const startTime =
-        currentTime + Math.max(0, delayMs / 1000 - outputLatency);
-      const source = audioContext.createBufferSource();
-      source.buffer = buffer;
-      source.connect(audioContext.destination);
-      source.start(startTime);
-      return () => {
-        if (audioContext.currentTime < startTime) {
-          source.stop();
+      if (context.state === 'running') {
+        return startBuffer(context, buffer, delayMs);
+      }
+      // A suspended context would hold the cue and play it late, so the cue waits here instead.
+      let cancelCue = output.onChange(() => {
+        const remainingMs = dueMs - performance.now();
+        if (remainingMs < -MAX_LATENESS_MS) {
+          cancelCue();
+        } else if (context.state === 'running') {
+          cancelCue();
+          cancelCue = startBuffer(context, buffer, remainingMs);
         }
-      };
-    },
-    autoplayPolicy: {
-      isBlocked: () => getContext().state !== 'running',
-      onChange: listener => stateChanges.subscribe(listener),
-      requestUnlock,
+      });
+      return () => cancelCue();
     },
   };
 }

@@ -48,7 +48,7 @@ export function SessionHeader({
           onPress={() => navigation.goBack()}
         />
         <View style={styles.titles}>
-          <Typography variant="heading" role="heading" numberOfLines={3}>
+          <Typography variant="heading" role="heading">
             {state.title ?? MODE_LABELS[state.mode]}
           </Typography>
           {state.title !== null && (

@@ -2,6 +2,7 @@ import UsersIcon from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Role } from '../../../../protocol/clientMessages';
+import { Glyph } from '../../../components/Glyph';
 import { showToast } from '../../../components/ToastHost';
 import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
@@ -70,7 +71,7 @@ export function StatusPills({
         aria-label={formatCount(participantCount, 'participant')}
         style={styles.pill}
       >
-        <UsersIcon size={15} color={palette.mutedInk} />
+        <Glyph icon={UsersIcon} size={15} color={palette.mutedInk} />
         <Typography testID="participants" variant="label">
           {participantCount}
         </Typography>

@@ -18,6 +18,8 @@ import { LapListHeader } from './LapListHeader';
 import { useStyles } from './LapPanel.styles';
 import { LapRow } from './LapRow';
 
+/** Every drawn row renders again at each lap, so few are drawn off screen. */
+const DRAW_DISTANCE = 60;
 /** Otherwise FlashList scrolls a lap added at the top out of view. */
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -56,7 +58,9 @@ export function LapPanel({ snapshot, readout }: SessionViewProps): ReactNode {
     <Card style={styles.panel}>
       <FlashList
         data={newestFirst}
-        keyExtractor={lap => String(lap.index)}
+        drawDistance={DRAW_DISTANCE}
+        // Keyed by position, so that a screen reader meets the rows in their visual order.
+        keyExtractor={(_, position) => String(position)}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={
           <LapListHeader
