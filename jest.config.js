@@ -26,6 +26,11 @@ module.exports = {
       preset: 'react-native',
       testMatch: ['<rootDir>/test/{screens,phone}/**/*.test.{ts,tsx}'],
       resolver: 'react-native-worklets/jest/resolver',
+      // Resolves to the source, as Metro does. The compiled copy has no worklets.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [

@@ -1,0 +1,120 @@
+import jsQR from 'jsqr';
+import sharp from 'sharp';
+import { expect, startSharedSession, test } from './fixtures';
+
+async function scanQrCode(device) {
+  const screenshot = await device.page
+    .getByRole('img', { name: 'QR code of the link' })
+    .screenshot();
+  const { data, info } = await sharp(screenshot)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return jsQR(data, info.width, info.height)?.data;
+}
+
+test("the Share sheet's QR code holds the link", async ({ host }) => {
+  await host.createSession('Interval');
+  await host.pressButton('Share');
+  expect(await scanQrCode(host)).toBe(
+    await host.getById('share-link').innerText(),
+  );
+});
+
+test.describe('full screen at 1080p', () => {
+  test.use({ viewport: { width: 1920, height: 1080 } });
+  test.beforeEach(async ({ host }) => {
+    await host.createSession('Interval');
+    for (const name of ['Start', 'Full screen', 'Share']) {
+      await host.pressButton(name);
+    }
+    await host.getById('share-code').waitFor();
+  });
+
+  test('has digits of at least 35% of the height', async ({ host }) => {
+    await expect
+      .poll(() =>
+        host
+          .getById('time')
+          .evaluate(input => parseFloat(input.style.fontSize)),
+      )
+      .toBeGreaterThanOrEqual(378);
+  });
+
+  test('has a QR code that holds the link and can be hidden', async ({
+    host,
+  }) => {
+    expect(await scanQrCode(host)).toBe(
+      `${host.origin}/join/${await host.getById('share-code').innerText()}`,
+    );
+    await host.page.mouse.move(5, 5);
+    await host.pressButton('Hide code');
+    await expect(host.getById('share-code')).toBeHidden();
+  });
+
+  test('fades its controls until the pointer moves', async ({ host }) => {
+    const isPauseVisible = () =>
+      host
+        .getButton('Pause')
+        .evaluate(button => button.checkVisibility({ opacityProperty: true }));
+    await expect.poll(isPauseVisible).toBe(false);
+    await host.page.mouse.move(5, 5);
+    await expect.poll(isPauseVisible).toBe(true);
+  });
+});
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 568, height: 320 },
+]) {
+  test(`the toast stays above the time at ${viewport.width} by ${viewport.height}`, async ({
+    host,
+  }) => {
+    await host.page.setViewportSize(viewport);
+    await host.createSession('Interval', {
+      fields: { 'Exercise names': 'Wide-grip mountain climbers 30' },
+    });
+    await host.pressButton('Start');
+    await host.page.waitForTimeout(300);
+    const toast = await host.page.getByRole('alert').boundingBox();
+    expect(toast.y + toast.height).toBeLessThan(
+      (await host.getById('time').boundingBox()).y,
+    );
+  });
+}
+
+test('a 30 min countdown from 01:45 in Berlin on 2027-03-28 ends at 03:15', async ({
+  createDevice,
+}) => {
+  const host = await createDevice({ timezoneId: 'Europe/Berlin' });
+  await host.page.clock.install({ time: '2027-03-28T01:45:00+01:00' });
+  await host.openPath('/settings');
+  await host.getSwitch('24-hour clock').check();
+  await host.openTab('Home');
+  await host.createSession('Countdown', {
+    fields: { 'Duration minutes': '30' },
+  });
+  await host.pressButton('Start');
+  await expect(host.getText('03:15')).toBeVisible();
+  await expect(host.getById('time')).toHaveValue(/^29:5/);
+});
+
+test('a guest in another time zone shows the same time, also after changing zone', async ({
+  createDevice,
+}) => {
+  const host = await createDevice({ timezoneId: 'America/Los_Angeles' });
+  const guest = await createDevice();
+  const devTools = await guest.page.context().newCDPSession(guest.page);
+  await devTools.send('Emulation.setTimezoneOverride', {
+    timezoneId: 'Asia/Kathmandu',
+  });
+  await host.openPath();
+  await startSharedSession(host, guest, 'Countdown');
+  await devTools.send('Emulation.setTimezoneOverride', {
+    timezoneId: 'Pacific/Auckland',
+  });
+  await expect(guest.getById('time')).toHaveValue(/^04:5/);
+  await expect
+    .poll(async () => (await guest.readTimeMs()) - (await host.readTimeMs()))
+    .toBe(0);
+});

@@ -1,0 +1,64 @@
+import { runInNewContext } from 'node:vm';
+import { getRunningLapMs } from '../../src/timer/laps';
+import { formatMainTime, getRemainingFraction } from '../../src/timer/readout';
+import { readElapsedMs } from '../../src/utils/timeSource';
+import { POMODORO, STOPWATCH, TABATA } from '../support/setups';
+
+/** Rebuilds a worklet from its serialised code and closure, as the phone's UI runtime does. */
+function copyToUiRuntime(value) {
+  if (typeof value !== 'function') {
+    return value;
+  }
+  if (!value.__initData) {
+    throw new Error(`${value.name} is not a worklet`);
+  }
+  const closure = Object.fromEntries(
+    Object.entries(value.__closure).map(([name, captured]) => [
+      name,
+      copyToUiRuntime(captured),
+    ]),
+  );
+  return runInNewContext(`(${value.__initData.code})`).bind({
+    __closure: Array.isArray(value.__closure)
+      ? Object.values(closure)
+      : closure,
+  });
+}
+
+const timing = {
+  state: { ...TABATA, status: 'running', anchorMs: 0, accumulatedMs: 0 },
+  timeBase: {
+    monotonicMs: 0,
+    wallMs: 0,
+    hostMs: 0,
+    rate: 0,
+    residualMs: 0,
+    limitHostMs: null,
+    countsSleep: false,
+  },
+};
+const timeSource = { readMonotonicMs: () => 5000, readWallMs: () => 95_000 };
+
+test.each([
+  ['readElapsedMs', readElapsedMs, [timing, timeSource], 95_000],
+  ['formatMainTime for a workout', formatMainTime, [TABATA, 95_000], '00:15'],
+  [
+    'formatMainTime for a Pomodoro',
+    formatMainTime,
+    [POMODORO, 60_000],
+    '24:00',
+  ],
+  [
+    'formatMainTime for a stopwatch',
+    formatMainTime,
+    [STOPWATCH, 12_347],
+    '00:12.34',
+  ],
+  ['getRemainingFraction', getRemainingFraction, [TABATA, 5000], 0.75],
+  ['getRunningLapMs', getRunningLapMs, [32_000, 25_000], 7000],
+])(
+  '%s runs in an isolated runtime',
+  (_, worklet, workletArguments, expected) => {
+    expect(copyToUiRuntime(worklet)(...workletArguments)).toBe(expected);
+  },
+);

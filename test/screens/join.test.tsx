@@ -1,0 +1,82 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { startPair } from '../session/startPair';
+import { STOPWATCH } from '../support/setups';
+import { readTime, renderApp } from './renderApp';
+
+async function joinByLink(linkPrefix = 'sametick://join/') {
+  const { simulation, host } = await startPair(STOPWATCH);
+  const app = await renderApp({
+    simulation,
+    initialUrl: linkPrefix + host.state.code,
+  });
+  await app.advance(1005);
+  return { app, host };
+}
+
+test.each(['sametick://join/', 'https://sametick.test/join/'])(
+  'a cold start from %s joins with no tap',
+  async linkPrefix => {
+    await joinByLink(linkPrefix);
+    expect(readTime()).toBe('00:01.00');
+  },
+);
+
+test('a link that arrives while the app is open joins with no tap', async () => {
+  const { simulation, host } = await startPair(STOPWATCH);
+  const app = await renderApp({ simulation });
+  const [, deliverLink] = Linking.addEventListener.mock.lastCall;
+  await act(async () =>
+    deliverLink({ url: `sametick://join/${host.state.code}` }),
+  );
+  await app.advance(1005);
+  expect(readTime()).toBe('00:01.00');
+});
+
+test('a link that arrives during a hosted run asks first, then joins', async () => {
+  const { simulation, host } = await startPair(STOPWATCH);
+  const app = await renderApp({ simulation });
+  await app.startTimer('Countdown');
+  const [, deliverLink] = Linking.addEventListener.mock.lastCall;
+  await act(async () =>
+    deliverLink({ url: `sametick://join/${host.state.code}` }),
+  );
+  expect(screen.getByText('This ends the timer.')).toBeOnTheScreen();
+  await app.press('Leave');
+  await app.advance(1005);
+  expect(readTime()).toBe('00:01.00');
+});
+
+test('joining offline shows "No connection"', async () => {
+  const app = await renderApp();
+  app.platform.link.goOffline();
+  await app.press('Join');
+  await app.type('Session code', 'abc-234');
+  fireEvent(screen.getByLabelText('Session code'), 'submitEditing');
+  await app.advance(100);
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+});
+
+test('a lap tapped while reconnecting is marked until the host confirms it', async () => {
+  const { app } = await joinByLink();
+  await act(async () => app.platform.link.disconnect());
+  await app.press('Lap');
+  expect(screen.getByTestId('lap-row')).toHaveTextContent(/Not confirmed yet/);
+  await app.advance(2000);
+  expect(screen.getByTestId('lap-row')).not.toHaveTextContent(
+    /Not confirmed yet/,
+  );
+});
+
+test('"Session ended" follows 5 minutes without the host', async () => {
+  const { app, host } = await joinByLink();
+  host.killApp();
+  await app.advance(301_000);
+  expect(screen.getByText('Session ended')).toBeOnTheScreen();
+});
+
+test('the badge shows the sync bound', async () => {
+  const { app } = await joinByLink();
+  await app.press('Live');
+  expect(screen.getByText(/^In sync within ±\d ms$/)).toBeOnTheScreen();
+});
