@@ -9,7 +9,7 @@ const setSecurityHeaders = helmet({
     directives: {
       'font-src': ["'self'"],
       'style-src': ["'self'", "'unsafe-inline'"],
-      // worker-timers starts its worker from a blob.
+      // The timer worker starts from a blob.
       'worker-src': ["'self'", 'blob:'],
       // The app must also work over plain http on a local network.
       'upgrade-insecure-requests': null,

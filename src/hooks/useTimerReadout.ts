@@ -43,7 +43,7 @@ export function useTimerReadout({
     (renderCount: number) => renderCount + 1,
     0,
   );
-  // A session's setup never changes, and a stable object keeps worklets and memos from rebuilding.
+  // The caller remounts for another setup. A stable object keeps worklets and memos from rebuilding.
   const [setup] = useState<TimerSetup>({
     mode: state.mode,
     config: state.config,

@@ -2,6 +2,12 @@ import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { expect, startSharedSession, test } from './fixtures';
 
+function isPauseVisible(device) {
+  return device
+    .getButton('Pause')
+    .evaluate(button => button.checkVisibility({ opacityProperty: true }));
+}
+
 async function scanQrCode(device) {
   const screenshot = await device.page
     .getByRole('img', { name: 'QR code of the link' })
@@ -53,13 +59,9 @@ test.describe('full screen at 1080p', () => {
   });
 
   test('fades its controls until the pointer moves', async ({ host }) => {
-    const isPauseVisible = () =>
-      host
-        .getButton('Pause')
-        .evaluate(button => button.checkVisibility({ opacityProperty: true }));
-    await expect.poll(isPauseVisible).toBe(false);
+    await expect.poll(() => isPauseVisible(host)).toBe(false);
     await host.page.mouse.move(5, 5);
-    await expect.poll(isPauseVisible).toBe(true);
+    await expect.poll(() => isPauseVisible(host)).toBe(true);
   });
 });
 
@@ -117,4 +119,48 @@ test('a guest in another time zone shows the same time, also after changing zone
   await expect
     .poll(async () => (await guest.readTimeMs()) - (await host.readTimeMs()))
     .toBe(0);
+});
+
+test('a touch on faded controls only reveals them', async ({
+  createDevice,
+}) => {
+  const host = await createDevice({ hasTouch: true });
+  await host.openPath();
+  await host.createSession('Pomodoro');
+  await host.pressButton('Start');
+  await host.pressButton('Full screen');
+  await expect.poll(() => isPauseVisible(host)).toBe(false);
+  const { x, y } = await host.getButton('Pause').boundingBox();
+  await host.page.touchscreen.tap(x + 30, y + 30);
+  await expect.poll(() => isPauseVisible(host)).toBe(true);
+});
+
+test("cues stay on time when the page's time origin differs from its worker's", async ({
+  guest: device,
+}) => {
+  await device.page.addInitScript(() =>
+    Object.defineProperty(performance, 'timeOrigin', {
+      value: performance.timeOrigin + 3_600_000,
+    }),
+  );
+  await device.openPath();
+  await device.createSession('Countdown', {
+    fields: { 'Duration minutes': '0', 'Duration seconds': '2' },
+  });
+  await device.pressButton('Start');
+  await expect(device.getText('Time’s up')).toBeVisible();
+});
+
+test("a host's clock set forward past the end finishes nothing", async ({
+  host,
+  guest,
+}) => {
+  await startSharedSession(host, guest, 'Countdown');
+  await host.page.evaluate(() => {
+    const readWallMs = Date.now;
+    Date.now = () => readWallMs() + 3_600_000;
+  });
+  await host.page.waitForTimeout(2000);
+  await expect(host.getById('time')).toHaveValue(/^04:/);
+  await expect(guest.getById('time')).toHaveValue(/^04:/);
 });

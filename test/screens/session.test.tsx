@@ -155,6 +155,6 @@ test.each(['Stopwatch', 'Interval'])(
       await app.advance(310);
     }
     expect(readTime()).toMatch(/^00:(04|16)/);
-  expect(app.onRender).not.toHaveBeenCalled();
+    expect(app.onRender).not.toHaveBeenCalled();
   },
 );

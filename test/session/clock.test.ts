@@ -159,3 +159,12 @@ test.each([1, 2, 3, 4, 5])(
     );
   },
 );
+
+test('a clock set back while the host is closed does not freeze the resumed timer', async () => {
+  const { simulation, host } = await startPair(STOPWATCH);
+  host.killApp();
+  host.platform.clock.stepWallClock(-3_600_000);
+  await host.resumeSession();
+  await simulation.advance(5000);
+  expect(host.getElapsedMs()).toBeCloseTo(5000, -1);
+});

@@ -27,7 +27,10 @@ export function SessionScreen(): ReactNode {
   if (snapshot) {
     return (
       <>
-        <ActiveSession key={id} snapshot={snapshot} />
+        <ActiveSession
+          key={JSON.stringify([id, snapshot.state.mode, snapshot.state.config])}
+          snapshot={snapshot}
+        />
         <RemovalGuard
           title="Leave this session?"
           actionLabel="Leave"

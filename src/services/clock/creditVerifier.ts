@@ -14,12 +14,14 @@ const BASELINE_TOLERANCE_MS = 250;
 function resolveFalseCreditMs(
   measuredMs: number,
   creditMs: number,
-  toleranceMs: number,
+  roundTripMs: number,
 ): number {
-  const nearestMs = measuredMs < creditMs / 2 ? 0 : creditMs;
-  const isPartlyFalse =
-    measuredMs > toleranceMs && measuredMs < creditMs - toleranceMs;
-  return isPartlyFalse ? measuredMs : nearestMs;
+  const toleranceMs = roundTripMs + BASELINE_TOLERANCE_MS;
+  if (measuredMs > toleranceMs && measuredMs < creditMs - toleranceMs) {
+    return measuredMs;
+  }
+  // The reply's own delay inflates the measurement by up to a round trip.
+  return measuredMs > Math.max(roundTripMs, creditMs / 2) ? creditMs : 0;
 }
 
 /** Checks credited sleep against the relay's clock and reverts the part that was not real. */
@@ -118,7 +120,7 @@ export class CreditVerifier {
         : resolveFalseCreditMs(
             Math.max(...this.baselineOffsets) - probeOffsetMs,
             this.clock.unsettledCreditMs,
-            receivedMs - sentMs + BASELINE_TOLERANCE_MS,
+            receivedMs - sentMs,
           );
     this.clock.settleCredit(falseCreditMs);
     this.baselineOffsets = [probeOffsetMs + falseCreditMs];

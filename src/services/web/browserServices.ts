@@ -1,5 +1,4 @@
 import uuid from 'react-native-uuid';
-import * as workerTimers from 'worker-timers';
 import { VIBRATION_PATTERNS } from '../../constants/vibrationPatterns';
 import type { Services } from '../../types/services';
 import { createWebSocketOpener } from '../realtime/webSocketOpener';
@@ -9,6 +8,7 @@ import { browserStorage } from './browserStorage';
 import { browserWakeLock } from './browserWakeLock';
 import { createBrowserWindow } from './browserWindow';
 import { listenToEvents } from './domEvents';
+import { createWorkerScheduler } from './workerScheduler';
 
 export function createBrowserServices(): Services {
   const { origin } = window.location;
@@ -20,13 +20,7 @@ export function createBrowserServices(): Services {
       countsSleep: false,
       hasMonotonicInputTimestamps: true,
     },
-    scheduler: {
-      // A hidden tab throttles its own timers, but not a worker's.
-      setTimer(callback, delayMs) {
-        const timerId = workerTimers.setTimeout(callback, delayMs);
-        return () => workerTimers.clearTimeout(timerId);
-      },
-    },
+    scheduler: createWorkerScheduler(),
     visibility: {
       isForeground: () => document.visibilityState === 'visible',
       onChange: listener =>
@@ -49,7 +43,7 @@ export function createBrowserServices(): Services {
     haptics: {
       playCue(kind) {
         // Chromium logs an error for a vibration before the first tap.
-        if ('vibrate' in navigator && navigator.userActivation.hasBeenActive) {
+        if ('vibrate' in navigator && navigator.userActivation?.hasBeenActive) {
           navigator.vibrate(VIBRATION_PATTERNS[kind]);
         }
       },

@@ -3,10 +3,13 @@ import { listenToEvents } from './domEvents';
 
 export function createBrowserWindow(): AppWindow {
   const defaultTitle = document.title;
-  // Any key press makes the focused element match :focus-visible, so this is recorded at focus time.
-  let keyboardFocusedElement: Element | null = null;
+  // Any key press makes the focused element match :focus-visible, so this is recorded when focus moves.
+  let focus = { element: document.activeElement, isFromKeyboard: false };
   listenToEvents(document, ['focusin'], () => {
-    keyboardFocusedElement = document.querySelector(':focus-visible');
+    const element = document.activeElement;
+    if (element && element !== focus.element) {
+      focus = { element, isFromKeyboard: element.matches(':focus-visible') };
+    }
   });
 
   return {
@@ -44,7 +47,7 @@ export function createBrowserWindow(): AppWindow {
           repeat,
         } = event as KeyboardEvent;
         const activatesControl =
-          key === ' ' && event.target === keyboardFocusedElement;
+          key === ' ' && event.target === focus.element && focus.isFromKeyboard;
         const isBehindDialog =
           key !== 'escape' && document.querySelector('[aria-modal]') !== null;
         if (
@@ -68,7 +71,14 @@ export function createBrowserWindow(): AppWindow {
       listenToEvents(
         document,
         ['pointermove', 'click', 'keydown', 'focusin'],
-        listener,
+        event => {
+          if (
+            event.type !== 'pointermove' ||
+            (event as PointerEvent).pointerType === 'mouse'
+          ) {
+            listener();
+          }
+        },
       ),
   };
 }

@@ -15,7 +15,7 @@ export function ActiveSession({
 }: {
   snapshot: SessionSnapshot;
 }): ReactNode {
-  const { appWindow, wakeLock } = useRuntime().services;
+  const { wakeLock } = useRuntime().services;
   const [settings] = useSettings();
   const isFocused = useIsFocused();
   const readout = useTimerReadout(snapshot);
@@ -26,13 +26,6 @@ export function ActiveSession({
   useEffect(
     () => (shouldStayAwake ? wakeLock.acquire() : undefined),
     [shouldStayAwake, wakeLock],
-  );
-  useEffect(
-    () =>
-      isFullScreen
-        ? appWindow?.enterFullScreen(() => setIsFullScreen(false))
-        : undefined,
-    [appWindow, isFullScreen],
   );
 
   return (

@@ -24,6 +24,7 @@ import { createTapEvent } from '../tapEvent';
 import { CodeClaim } from './codeClaim';
 import { applyGuestControl } from './guestControl';
 import { PingResponder } from './pingResponder';
+import { getResumeSkewMs } from './recoveryRecord';
 import { StateSender } from './stateSender';
 
 const MAX_APPLIED_EVENT_COUNT = 2 * MAX_LAP_COUNT;
@@ -51,7 +52,7 @@ export class HostSession implements Session {
     this.link = new SessionLink(
       context,
       record.run.state.code,
-      record.clockSkewMs,
+      getResumeSkewMs(record, context.timeSource.readWallMs()),
     );
     const { channel, clock, verifier } = this.link;
     this.hostClock = new HostClock(clock, ZERO_OFFSET);

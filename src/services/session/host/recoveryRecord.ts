@@ -26,3 +26,11 @@ export function createRecoveryRecord(
     savedAtWallMs: wallMs,
   };
 }
+
+/** If the wall clock was set back while the app was closed, the session resumes at its last save. */
+export function getResumeSkewMs(
+  { clockSkewMs, savedAtWallMs }: RecoveryRecord,
+  wallMs: number,
+): number {
+  return clockSkewMs + Math.max(0, savedAtWallMs - wallMs);
+}

@@ -13,6 +13,7 @@ import { MainTime } from '../MainTime';
 import { SessionNotices } from '../SessionNotices';
 import { TimerControls } from '../TimerControls';
 import { FadingView } from './FadingView';
+import { useFullScreen } from './useFullScreen';
 import { useIdleFade } from './useIdleFade';
 import { WallHeading } from './WallHeading';
 import { WallInvitation } from './WallInvitation';
@@ -31,7 +32,8 @@ export function WallView({
     width: width * 0.9,
     height: height * 0.5,
   });
-  const [areControlsVisible, revealControls] = useIdleFade();
+  const [areControlsVisible, handleTouchEnd] = useIdleFade();
+  useFullScreen(onExit);
   const isCountUp = isCountUpMode(snapshot.state.mode);
   const { fill, ink } = isCountUp ? ACCENT_PAIR : getPhaseColors(readout.phase);
   const unit = Math.min(width, height) / 100;
@@ -48,7 +50,7 @@ export function WallView({
 
   return (
     <SafeAreaView
-      onTouchEnd={revealControls}
+      onTouchEnd={handleTouchEnd}
       style={[styles.fill, { backgroundColor: fill }]}
     >
       <StatusBar hidden />

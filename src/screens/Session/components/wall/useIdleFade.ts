@@ -5,8 +5,8 @@ import { RestartableTimer } from '../../../../utils/restartableTimer';
 
 const IDLE_TIMEOUT_MS = 4000;
 
-/** Returns whether the user was active recently, and a function that reports activity. */
-export function useIdleFade(): [boolean, () => void] {
+/** Returns whether the user was active recently, and the view's `onTouchEnd`. */
+export function useIdleFade(): [boolean, (() => void) | undefined] {
   const { appWindow, scheduler } = useRuntime().services;
   const [isActive, setIsActive] = useState(true);
   const [idleTimer] = useState(
@@ -32,5 +32,6 @@ export function useIdleFade(): [boolean, () => void] {
     [appWindow, reportActivity],
   );
 
-  return [isActive, reportActivity];
+  // A browser's click follows the touch, and would land on a control that the touch had revealed.
+  return [isActive, appWindow ? undefined : reportActivity];
 }
