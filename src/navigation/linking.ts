@@ -29,6 +29,6 @@ export function createLinkingOptions(
     },
     // The Share sheet needs its session beneath it, so a reload opens the session alone.
     getStateFromPath: (path, options) =>
-      getStateFromPath(path.replace(/\/share$/, ''), options),
+      getStateFromPath(path.replace(/(session\/\w+)\/share.*/, '$1'), options),
   };
 }

@@ -11,6 +11,7 @@ import { PillButton } from '../../components/PillButton';
 import { RowGroup } from '../../components/RowGroup';
 import { GUEST_CONTROL_LABEL } from '../../constants/labels';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { presetSelectors } from '../../redux/slices/presetsSlice';
 import type { StackRoutes } from '../../types/routes';
 import { DiscardGuard } from './components/DiscardGuard';
 import { ModeFields } from './components/ModeFields';
@@ -25,8 +26,8 @@ import { useStartSession } from './useStartSession';
 export function SetupScreen(): ReactNode {
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<StackRoutes, 'Setup'>>();
-  const preset = useAppSelector(
-    state => state.presets.entities[params?.presetId ?? ''],
+  const preset = useAppSelector(presetSelectors.selectAll).find(
+    ({ id }) => id === params?.presetId,
   );
   const startSession = useStartSession(preset);
   const form = useForm<SetupValues>({

@@ -19,8 +19,11 @@ export function ShareScreen(): ReactNode {
   useEffect(() => {
     if (hasSession) {
       controller.shareSession();
+    } else {
+      // Reached through the browser's history after the session ended.
+      navigation.goBack();
     }
-  }, [controller, hasSession]);
+  }, [controller, hasSession, navigation]);
 
   return (
     snapshot && (

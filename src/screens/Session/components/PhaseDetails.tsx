@@ -43,21 +43,24 @@ export function PhaseDetails({
     ? formatTimeOfDay(getEndWallMs(snapshot, phase), clock24h)
     : '–';
 
+  const upcomingPhases = phase && isMultiPhaseMode(setup.mode) && (
+    <UpcomingPhases
+      setup={setup}
+      phase={phase}
+      maxCount={isTall ? TALL_LIST_LENGTH : 1}
+    />
+  );
+
   return (
     <Card style={[styles.card, isTall && styles.tallCard]}>
+      {!isTall && upcomingPhases}
       <FigureRow figures={figures} />
       {isWorkout && (
         <WorkoutTimeline config={setup.config} hasLegend={isTall}>
           {phase && <TimelineCursor readout={readout} />}
         </WorkoutTimeline>
       )}
-      {phase && isMultiPhaseMode(setup.mode) && (
-        <UpcomingPhases
-          setup={setup}
-          phase={phase}
-          maxCount={isTall ? TALL_LIST_LENGTH : 1}
-        />
-      )}
+      {isTall && upcomingPhases}
     </Card>
   );
 }
