@@ -1,19 +1,24 @@
 import { readFile } from 'node:fs/promises';
 import { mergeConfig, type Plugin, type UserConfig } from 'vite';
-import { parseSettings } from '../backend/settings';
-import { createSocketServer } from '../backend/socketServer';
 import { createReactNativeWebConfig } from '../web/reactNativeWeb.mts';
 
 const LAB_PATH = '/lab';
+
+/** The URL at which Vite serves a file from outside its root. */
+function getModuleUrl(relativePath: string): string {
+  return `/@fs${decodeURI(new URL(relativePath, import.meta.url).pathname)}`;
+}
 
 /** Serves the real relay on Vite's port. */
 function serveRelay(): Plugin {
   return {
     name: 'serve-relay',
-    configureServer({ httpServer }) {
-      const socketServer = createSocketServer(parseSettings(process.env));
-      httpServer?.on('upgrade', socketServer.handleUpgrade);
-      httpServer?.on('close', socketServer.close);
+    async configureServer(server) {
+      // Loaded through Vite, because Node cannot import the backend's TypeScript into a config file.
+      const { attachRelay } = await server.ssrLoadModule(
+        getModuleUrl('./relay.mts'),
+      );
+      attachRelay(server.httpServer);
     },
   };
 }
@@ -25,10 +30,7 @@ function serveLab(): Plugin {
     configureServer(server) {
       server.middlewares.use(LAB_PATH, async (_request, response) => {
         const template = await readFile('dev/lab.html', 'utf8');
-        const html = template.replace(
-          './main.tsx',
-          `/@fs${new URL('./main.tsx', import.meta.url).pathname}`,
-        );
+        const html = template.replace('./main.tsx', getModuleUrl('./main.tsx'));
         response
           .setHeader('Content-Type', 'text/html')
           .end(await server.transformIndexHtml(LAB_PATH, html));

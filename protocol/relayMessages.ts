@@ -54,8 +54,8 @@ const relayMessageSchema = v.variant('type', [
     count: counterSchema,
     hostTag: identifierSchema,
     hostConnected: v.boolean(),
-    /** False while an earlier claimant of the same code receives the newcomers. */
-    acceptsNewcomers: v.boolean(),
+    /** False while an earlier claimant of the same code receives new guests. */
+    acceptsNewGuests: v.boolean(),
     /** Origin for shared links. Sent in the reply to `join`, if configured. */
     publicUrl: v.optional(v.pipe(v.string(), v.regex(/^https?:\/\/[^\s/]+$/))),
   }),

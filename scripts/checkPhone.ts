@@ -31,7 +31,7 @@ try {
       checkCodegen(platform, outputDirectory),
     );
     runCheck(
-      `the ${platform} release bundle compiles with Hermes and holds no test or dev code`,
+      `the ${platform} release bundle builds and holds no test or dev code`,
       () => checkReleaseBundle(platform, outputDirectory),
     );
   }

@@ -17,7 +17,7 @@ export function createMessageBucket(): TokenBucket {
 
 /**
  * Returns false when the sender exceeds its rate. A host's replies are free,
- * so that neither a crowd nor a hostile guest can push it over the limit.
+ * so that neither a large room nor a hostile guest can push it over the limit.
  */
 export function chargeMessage(
   bucket: TokenBucket,

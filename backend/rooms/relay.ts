@@ -166,7 +166,7 @@ export class Relay {
   private answerJoin(member: Member): void {
     const { connection, connectionId, room } = member;
     const { role } = member.participant;
-    if (role === 'host' && !room.acceptsNewcomers) {
+    if (role === 'host' && !room.acceptsNewGuests) {
       // The host keeps this room, so that its own guests can rejoin by tag.
       this.sendError(connection, 'code-taken');
       return;

@@ -23,7 +23,7 @@ export class Room {
   constructor(
     readonly code: string,
     readonly hostTag: string,
-    public acceptsNewcomers: boolean,
+    public acceptsNewGuests: boolean,
     private readonly environment: RelayEnvironment,
   ) {}
 
@@ -98,7 +98,7 @@ export class Room {
     }
   }
 
-  /** Answers a joiner. The list is encoded once and sent as a fragment, because a crowd gets the same one. */
+  /** Answers a joiner. The list is encoded once and sent as a fragment, because most joiners get the same one. */
   sendPresence({ connection }: Member): void {
     const { publicUrl, encodeBroadcast } = this.environment;
     this.listFragment ??= encodeBroadcast(
@@ -140,7 +140,7 @@ export class Room {
       count: this.memberCount,
       hostTag: this.hostTag,
       hostConnected: this.host !== null,
-      acceptsNewcomers: this.acceptsNewcomers,
+      acceptsNewGuests: this.acceptsNewGuests,
     };
   }
 

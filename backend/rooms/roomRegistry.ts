@@ -39,8 +39,8 @@ export class RoomRegistry {
       return;
     }
     this.roomsByCode.set(code, rooms);
-    if (!firstRoom.acceptsNewcomers) {
-      firstRoom.acceptsNewcomers = true;
+    if (!firstRoom.acceptsNewGuests) {
+      firstRoom.acceptsNewGuests = true;
       firstRoom.schedulePresenceUpdate();
     }
   }

@@ -21,6 +21,24 @@ function getBundleArguments(platform: string, bundlePath: string): string[] {
   ];
 }
 
+function compileWithHermes(bundlePath: string): void {
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.log(
+      `skipped: hermes-compiler has no Linux build for ${process.arch}`,
+    );
+    return;
+  }
+  const compilerPath = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORIES[process.platform]}/hermesc`;
+  execFileSync(compilerPath, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-out',
+    `${bundlePath}.hbc`,
+    bundlePath,
+  ]);
+}
+
 export function checkReleaseBundle(
   platform: string,
   outputDirectory: string,
@@ -31,15 +49,7 @@ export function checkReleaseBundle(
     '--minify=false',
     `--sourcemap-output=${bundlePath}.map`,
   ]);
-  const compilerPath = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORIES[process.platform]}/hermesc`;
-  execFileSync(compilerPath, [
-    '-O',
-    '-w',
-    '-emit-binary',
-    '-out',
-    `${bundlePath}.hbc`,
-    bundlePath,
-  ]);
+  compileWithHermes(bundlePath);
 
   const { sources }: { sources: string[] } = JSON.parse(
     readFileSync(`${bundlePath}.map`, 'utf8'),

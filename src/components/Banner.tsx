@@ -29,9 +29,9 @@ export function Banner({
       role="alert"
       style={[styles.banner, { backgroundColor: palette[`${tint}Tint`] }]}
     >
-      <Icon size={20} color={palette[`${tint}Ink`]} />
+      <Icon size={20} color={palette[`${tint}Foreground`]} />
       <View style={styles.text}>
-        <Typography variant="strong" tone={`${tint}Ink`}>
+        <Typography variant="strong" tone={`${tint}Foreground`}>
           {title}
         </Typography>
         {message !== undefined && (

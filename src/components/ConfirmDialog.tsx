@@ -33,7 +33,7 @@ export function ConfirmDialog({
         onPress: handleConfirm,
       }}
     >
-      <Typography tone="mutedInk">{message}</Typography>
+      <Typography tone="mutedForeground">{message}</Typography>
     </Dialog>
   );
 }

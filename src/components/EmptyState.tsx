@@ -26,7 +26,11 @@ export function EmptyState({
         <Typography variant="strong" style={styles.centered}>
           {title}
         </Typography>
-        <Typography variant="caption" tone="mutedInk" style={styles.centered}>
+        <Typography
+          variant="caption"
+          tone="mutedForeground"
+          style={styles.centered}
+        >
           {message}
         </Typography>
       </View>

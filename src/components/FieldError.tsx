@@ -7,7 +7,7 @@ export function FieldError({
   message: string | undefined;
 }): ReactNode {
   return message === undefined ? null : (
-    <Typography role="alert" variant="label" tone="dangerInk">
+    <Typography role="alert" variant="label" tone="dangerForeground">
       {message}
     </Typography>
   );

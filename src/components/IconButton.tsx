@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { usePalette } from '../hooks/usePalette';
-import { Glyph } from './Glyph';
+import { MemoizedIcon } from './MemoizedIcon';
 import { useStyles } from './IconButton.styles';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -21,9 +21,9 @@ export function IconButton({
   const styles = useStyles();
   const palette = usePalette();
   const colors = {
-    outline: palette.ink,
-    tinted: palette.accentInk,
-    plain: palette.mutedInk,
+    outline: palette.foreground,
+    tinted: palette.accentForeground,
+    plain: palette.mutedForeground,
   };
   return (
     <Touchable
@@ -31,7 +31,7 @@ export function IconButton({
       {...touchableProps}
       style={[styles.button, variant !== 'plain' && styles[variant], style]}
     >
-      <Glyph icon={Icon} size={20} color={colors[variant]} />
+      <MemoizedIcon icon={Icon} size={20} color={colors[variant]} />
     </Touchable>
   );
 }

@@ -31,7 +31,7 @@ export function IconTile({
         },
       ]}
     >
-      <Icon size={size / 2} color={palette[`${tint}Ink`]} />
+      <Icon size={size / 2} color={palette[`${tint}Foreground`]} />
     </View>
   );
 }

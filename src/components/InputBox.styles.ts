@@ -10,12 +10,12 @@ export const useStyles = defineStyles(palette => ({
     borderWidth: 1,
     borderColor: palette.strongLine,
     backgroundColor: palette.page,
-    color: palette.ink,
+    color: palette.foreground,
     fontFamily: FONTS.regular,
     fontSize: 16,
   },
   invalid: {
-    borderColor: palette.dangerInk,
+    borderColor: palette.dangerForeground,
     backgroundColor: palette.dangerTint,
   },
 }));

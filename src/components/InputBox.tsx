@@ -22,7 +22,7 @@ export function InputBox({
     <TextInput
       aria-label={label}
       aria-invalid={isInvalid}
-      placeholderTextColor={palette.mutedInk}
+      placeholderTextColor={palette.mutedForeground}
       {...inputProps}
       style={[styles.input, isInvalid && styles.invalid, style]}
     />

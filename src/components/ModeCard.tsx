@@ -28,12 +28,14 @@ export function ModeCard({
   const palette = usePalette();
   const { icon, tint } = MODE_APPEARANCE[mode];
   return (
-    <Card style={[styles.card, { borderLeftColor: palette[`${tint}Ink`] }]}>
+    <Card
+      style={[styles.card, { borderLeftColor: palette[`${tint}Foreground`] }]}
+    >
       <Touchable onPress={onPress} style={styles.main}>
         <IconTile icon={icon} tint={tint} size={40} />
         <View style={styles.text}>
           <Typography variant="strong">{title}</Typography>
-          <Typography variant="caption" tone="mutedInk">
+          <Typography variant="caption" tone="mutedForeground">
             {subtitle}
           </Typography>
         </View>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { usePalette } from '../hooks/usePalette';
-import { Glyph } from './Glyph';
+import { MemoizedIcon } from './MemoizedIcon';
 import { useStyles } from './PillButton.styles';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
@@ -15,8 +15,8 @@ export interface PillButtonProps extends TouchableProps {
 
 const TONES = {
   primary: 'onAccent',
-  tinted: 'accentInk',
-  outline: 'ink',
+  tinted: 'accentForeground',
+  outline: 'foreground',
   danger: 'onAccent',
 } as const;
 
@@ -38,7 +38,7 @@ export function PillButton({
       style={[styles.pill, styles[variant], isLarge && styles.large, style]}
     >
       {Icon && (
-        <Glyph
+        <MemoizedIcon
           icon={Icon}
           size={isLarge ? 20 : 18}
           color={palette[tone]}

@@ -24,7 +24,7 @@ export function QrCode({
         value={link}
         size={size - 2 * margin}
         bgColor={QR_COLORS.fill}
-        fgColor={QR_COLORS.ink}
+        fgColor={QR_COLORS.foreground}
       />
     </View>
   );

@@ -15,7 +15,7 @@ export function RowGroup({
       {title !== undefined && (
         <Typography
           variant="overline"
-          tone="mutedInk"
+          tone="mutedForeground"
           role="heading"
           aria-level={2}
         >

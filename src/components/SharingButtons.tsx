@@ -57,7 +57,7 @@ export function SharingButtons({
         <Typography
           role="alert"
           variant="label"
-          tone={outcome.isFailure ? 'dangerInk' : 'successInk'}
+          tone={outcome.isFailure ? 'dangerForeground' : 'successForeground'}
           style={styles.outcome}
         >
           {outcome.message}

@@ -30,7 +30,7 @@ export function SwitchRow({
       >
         <Typography variant="strong">{label}</Typography>
         {hint !== undefined && (
-          <Typography variant="caption" tone="mutedInk">
+          <Typography variant="caption" tone="mutedForeground">
             {hint}
           </Typography>
         )}

@@ -18,7 +18,7 @@ export function TextField({ hint, ...inputProps }: TextFieldProps): ReactNode {
       <InputBox {...inputProps} />
       <FieldError message={error} />
       {hint !== undefined && error === undefined && (
-        <Typography variant="caption" tone="mutedInk">
+        <Typography variant="caption" tone="mutedForeground">
           {hint}
         </Typography>
       )}

@@ -8,7 +8,7 @@ export const useStyles = defineStyles(palette => ({
     paddingHorizontal: 20,
     paddingVertical: 8,
     borderRadius: 22,
-    backgroundColor: palette.ink,
+    backgroundColor: palette.foreground,
     boxShadow: palette.shadow,
     pointerEvents: 'none',
   },

@@ -7,18 +7,18 @@ export interface TypographyProps extends TextProps {
   variant?:
     'title' | 'heading' | 'strong' | 'body' | 'label' | 'caption' | 'overline';
   tone?:
-    | 'ink'
-    | 'mutedInk'
-    | 'accentInk'
-    | 'successInk'
-    | 'warningInk'
-    | 'dangerInk'
+    | 'foreground'
+    | 'mutedForeground'
+    | 'accentForeground'
+    | 'successForeground'
+    | 'warningForeground'
+    | 'dangerForeground'
     | 'onAccent';
 }
 
 export function Typography({
   variant = 'body',
-  tone = 'ink',
+  tone = 'foreground',
   style,
   ...textProps
 }: TypographyProps): ReactNode {

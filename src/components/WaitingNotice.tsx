@@ -9,8 +9,8 @@ export function WaitingNotice({ message }: { message: string }): ReactNode {
   const palette = usePalette();
   return (
     <View role="status" style={styles.row}>
-      <ActivityIndicator aria-hidden color={palette.accentInk} />
-      <Typography tone="mutedInk">{message}</Typography>
+      <ActivityIndicator aria-hidden color={palette.accentForeground} />
+      <Typography tone="mutedForeground">{message}</Typography>
     </View>
   );
 }

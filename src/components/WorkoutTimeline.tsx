@@ -58,7 +58,7 @@ export function WorkoutTimeline({
                   { backgroundColor: PHASE_COLORS[kind].fill },
                 ]}
               />
-              <Typography variant="caption" tone="mutedInk">
+              <Typography variant="caption" tone="mutedForeground">
                 {PHASE_LABELS[kind]}
               </Typography>
             </View>

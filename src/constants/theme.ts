@@ -6,22 +6,22 @@ export interface Palette {
   isDark: boolean;
   page: string;
   card: string;
-  ink: string;
-  mutedInk: string;
+  foreground: string;
+  mutedForeground: string;
   line: string;
   /** For the edge of an input, which needs a contrast of 3. */
   strongLine: string;
   accent: string;
   onAccent: string;
-  accentInk: string;
+  accentForeground: string;
   accentTint: string;
   ring: string;
-  successInk: string;
+  successForeground: string;
   successTint: string;
-  warningInk: string;
+  warningForeground: string;
   warningTint: string;
   danger: string;
-  dangerInk: string;
+  dangerForeground: string;
   dangerTint: string;
   scrim: string;
   shadow: string;
@@ -32,21 +32,21 @@ export const LIGHT_PALETTE: Palette = {
   isDark: false,
   page: '#F9FAFB',
   card: '#FFFFFF',
-  ink: '#111827',
-  mutedInk: '#566070',
+  foreground: '#111827',
+  mutedForeground: '#566070',
   line: '#E2E5EA',
   strongLine: '#868E9C',
   accent: '#2563EB',
   onAccent: '#FFFFFF',
-  accentInk: '#1D4ED8',
+  accentForeground: '#1D4ED8',
   accentTint: '#E3ECFE',
   ring: '#2563EB',
-  successInk: '#0F6B5F',
+  successForeground: '#0F6B5F',
   successTint: '#D5F7EF',
-  warningInk: '#85400B',
+  warningForeground: '#85400B',
   warningTint: '#FEF3C7',
   danger: '#DC2626',
-  dangerInk: '#B91C1C',
+  dangerForeground: '#B91C1C',
   dangerTint: '#FEE8E8',
   scrim: 'rgba(15, 23, 42, 0.55)',
   shadow: '0 4px 16px rgba(15, 23, 42, 0.07)',
@@ -58,18 +58,18 @@ export const DARK_PALETTE: Palette = {
   isDark: true,
   page: '#0F172A',
   card: '#1E293B',
-  ink: '#F9FAFB',
-  mutedInk: '#A8B3C4',
+  foreground: '#F9FAFB',
+  mutedForeground: '#A8B3C4',
   line: '#334155',
   strongLine: '#7485A0',
-  accentInk: '#93C5FD',
+  accentForeground: '#93C5FD',
   accentTint: '#22385F',
   ring: '#3B82F6',
-  successInk: '#5EEAD4',
+  successForeground: '#5EEAD4',
   successTint: '#134040',
-  warningInk: '#FCD34D',
+  warningForeground: '#FCD34D',
   warningTint: '#42330F',
-  dangerInk: '#FCA5A5',
+  dangerForeground: '#FCA5A5',
   dangerTint: '#4A1F27',
   scrim: 'rgba(2, 6, 23, 0.72)',
   shadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
@@ -78,26 +78,26 @@ export const DARK_PALETTE: Palette = {
 
 export interface ColorPair {
   fill: string;
-  ink: string;
+  foreground: string;
 }
 
 const WHITE = LIGHT_PALETTE.onAccent;
-const INK = LIGHT_PALETTE.ink;
-export const ACCENT_PAIR = { fill: LIGHT_PALETTE.accent, ink: WHITE };
-const REST_PAIR = { fill: '#5EEAD4', ink: INK };
-const LONG_REST_PAIR = { fill: '#C4B5FD', ink: INK };
+const NEAR_BLACK = LIGHT_PALETTE.foreground;
+export const ACCENT_PAIR = { fill: LIGHT_PALETTE.accent, foreground: WHITE };
+const REST_PAIR = { fill: '#5EEAD4', foreground: NEAR_BLACK };
+const LONG_REST_PAIR = { fill: '#C4B5FD', foreground: NEAR_BLACK };
 
 export const PHASE_COLORS: Record<PhaseKind | 'finished', ColorPair> = {
   countdown: ACCENT_PAIR,
-  warmup: { fill: '#FCD34D', ink: INK },
-  work: { fill: '#C2410C', ink: WHITE },
+  warmup: { fill: '#FCD34D', foreground: NEAR_BLACK },
+  work: { fill: '#C2410C', foreground: WHITE },
   rest: REST_PAIR,
   setBreak: LONG_REST_PAIR,
-  cooldown: { fill: '#0369A1', ink: WHITE },
+  cooldown: { fill: '#0369A1', foreground: WHITE },
   focus: ACCENT_PAIR,
   shortBreak: REST_PAIR,
   longBreak: LONG_REST_PAIR,
-  finished: { fill: '#14532D', ink: WHITE },
+  finished: { fill: '#14532D', foreground: WHITE },
 };
 
 /** `phase` is null at the finish. */
@@ -106,7 +106,7 @@ export function getPhaseColors(phase: Phase | null): ColorPair {
 }
 
 /** Scanners need dark modules on a light ground in either scheme. */
-export const QR_COLORS: ColorPair = { fill: WHITE, ink: INK };
+export const QR_COLORS: ColorPair = { fill: WHITE, foreground: NEAR_BLACK };
 
 export const PAGE_MARGIN = 20;
 export const MIN_TOUCH_SIZE = 44;

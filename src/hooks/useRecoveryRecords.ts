@@ -9,7 +9,7 @@ export function useRecoveryRecords(): [RecoveryRecord[], (id: string) => void] {
   const [recoveryRecords, setRecoveryRecords] = useState<RecoveryRecord[]>([]);
 
   const reloadRecords = useCallback(async () => {
-    const loadedRecords = await records.recoveries.loadAll();
+    const loadedRecords = await records.recoveries.loadAllRecords();
     setRecoveryRecords(
       loadedRecords.sort(
         (first, second) => second.savedAtWallMs - first.savedAtWallMs,
@@ -29,7 +29,7 @@ export function useRecoveryRecords(): [RecoveryRecord[], (id: string) => void] {
     if (store.getState().session.snapshot?.id === id) {
       controller.closeSession();
     }
-    void records.recoveries.remove(id).then(reloadRecords);
+    void records.recoveries.removeRecord(id).then(reloadRecords);
   }
 
   return [recoveryRecords, discardRecord];

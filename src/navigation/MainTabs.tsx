@@ -72,8 +72,8 @@ export function MainTabs(): ReactNode {
       screenLayout={renderWithCrashBoundary}
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: palette.accentInk,
-        tabBarInactiveTintColor: palette.mutedInk,
+        tabBarActiveTintColor: palette.accentForeground,
+        tabBarInactiveTintColor: palette.mutedForeground,
         ...layoutOptions,
       }}
     >

@@ -29,7 +29,7 @@ function createNavigationTheme(palette: Palette): Theme {
       primary: palette.accent,
       background: palette.page,
       card: palette.card,
-      text: palette.ink,
+      text: palette.foreground,
       border: palette.line,
       notification: palette.danger,
     },

@@ -16,11 +16,14 @@ export function createPersistenceMiddleware(
   return store => next => action => {
     const result = next(action);
     if (presetActions.savePreset.match(action)) {
-      void records.presets.save(action.payload.id, action.payload);
+      void records.presets.saveRecord(action.payload.id, action.payload);
     } else if (presetActions.deletePreset.match(action)) {
-      void records.presets.remove(action.payload);
+      void records.presets.removeRecord(action.payload);
     } else if (settingsActions.updateSettings.match(action)) {
-      void records.settings.save(SETTINGS_RECORD_ID, store.getState().settings);
+      void records.settings.saveRecord(
+        SETTINGS_RECORD_ID,
+        store.getState().settings,
+      );
     }
     return result;
   };
@@ -33,7 +36,7 @@ export async function restoreStoredState(
 ): Promise<void> {
   const [settings, presets] = await Promise.all([
     loadSettings(records.settings, identity),
-    records.presets.loadAll(),
+    records.presets.loadAllRecords(),
   ]);
   store.dispatch(settingsActions.restoreSettings(settings));
   store.dispatch(presetActions.restorePresets(presets));
@@ -42,7 +45,7 @@ export async function restoreStoredState(
 /** Mirrors the changes that other tabs make. */
 export function watchOtherTabs(store: AppStore, records: RecordStores): void {
   records.presets.onExternalChange(async id => {
-    const preset = await records.presets.load(id);
+    const preset = await records.presets.loadRecord(id);
     store.dispatch(
       preset
         ? presetActions.restorePresets([preset])
@@ -50,7 +53,7 @@ export function watchOtherTabs(store: AppStore, records: RecordStores): void {
     );
   });
   records.settings.onExternalChange(async id => {
-    const settings = await records.settings.load(id);
+    const settings = await records.settings.loadRecord(id);
     if (settings) {
       store.dispatch(settingsActions.restoreSettings(settings));
     }

@@ -9,7 +9,7 @@ export function generateHexId(
   ).join('');
 }
 
-/** Shortens `delayMs` by up to `fraction`, so that a crowd does not act in lockstep. */
+/** Shortens `delayMs` by up to `fraction`, so that devices do not all send at once. */
 export function applyJitter(
   random: RandomSource,
   delayMs: number,

@@ -51,7 +51,7 @@ const VALID_MESSAGES = [
     count: 2,
     hostTag: 't',
     hostConnected: true,
-    acceptsNewcomers: true,
+    acceptsNewGuests: true,
   },
   { type: 'heartbeat', t0: 1, relayTime: 2, relayId: 'r' },
   { type: 'resync', from: '1' },
@@ -136,7 +136,7 @@ test('the relay survives any frames, and its map is empty once the sockets close
       deliveries.forEach(([socketIndex, frame]) =>
         sockets[socketIndex].send(frame),
       );
-      await simulation.advance(1000);
+      await simulation.advanceTime(1000);
       link.disconnect();
       expect(simulation.hub.relay.codeCount).toBe(0);
     }),
@@ -158,7 +158,7 @@ test('a host and a guest survive any frames and keep a well-formed time', async 
           device.platform.link.injectFrame(
             frame.replace(CODE, host.state.code),
           );
-          await simulation.advance(50);
+          await simulation.advanceTime(50);
           expect(device.readDisplay()).toMatch(/^(\d+:)?\d\d:\d\d(\.\d\d)?$/);
         }
       },

@@ -89,7 +89,7 @@ test('a socket past the per-address limit is refused', async () => {
     await startRoom({ MAX_SOCKETS_PER_ADDRESS: '2' })
   ).connectClient();
   expect([
-    (await client.receive('error')).reason,
+    (await client.receiveMessage('error')).reason,
     await client.closeCode,
   ]).toEqual(['too-many-sockets', 1008]);
 });
@@ -98,7 +98,7 @@ test("a guest's frame over 2 kB is refused", async () => {
   const { guest } = await startRoom();
   guest.send({ type: 'ping', t0: 1, padding: 'x'.repeat(2048) });
   expect([
-    (await guest.receive('error')).reason,
+    (await guest.receiveMessage('error')).reason,
     await guest.closeCode,
   ]).toEqual(['frame-too-large', 1008]);
 });
@@ -121,8 +121,8 @@ test('a flooding guest is refused, and the host that answers it is not', async (
   for (let t0 = 0; t0 < 10 * MESSAGE_BURST_SIZE; t0++) {
     guest.send({ type: 'ping', t0 });
   }
-  expect((await guest.receive('error')).reason).toBe('rate-limited');
-  await host.flush();
+  expect((await guest.receiveMessage('error')).reason).toBe('rate-limited');
+  await host.flushMessages();
   for (const { t0, from } of host.inbox.filter(
     message => message.type === 'ping',
   )) {
@@ -131,7 +131,7 @@ test('a flooding guest is refused, and the host that answers it is not', async (
   for (let stateIndex = 0; stateIndex < MESSAGE_BURST_SIZE / 2; stateIndex++) {
     host.send({ type: 'state', state: createSampleState(CODE) });
   }
-  await host.flush();
+  await host.flushMessages();
   expect(host.inbox).not.toContainEqual(
     expect.objectContaining({ type: 'error' }),
   );
@@ -161,7 +161,7 @@ test('a link that answers no pings is dropped', async () => {
   const { host, connectClient } = await startRoom();
   const deadGuest = await connectClient(CODE, { autoPong: false });
   await deadGuest.join('guest');
-  expect((await host.receive('leave')).from).toBe(
+  expect((await host.receiveMessage('leave')).from).toBe(
     host.inbox.findLast(message => message.type === 'joined').from,
   );
   expect(

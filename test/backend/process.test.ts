@@ -25,14 +25,14 @@ beforeEach(async () => {
   devices = new SocketDeviceGroup(server.origin);
 });
 afterEach(async () => {
-  devices.closeAll();
+  devices.closeDevices();
   await stopProcess(server.child);
 });
 afterAll(() => rmSync(buildDirectory, { recursive: true }));
 
 async function startRun(guestsCanControl = true) {
   const host = await devices.createHost(STOPWATCH, guestsCanControl);
-  host.tap('start');
+  host.tapControl('start');
   const guest = await devices.createGuest(host.state.code);
   await waitUntil(() => guest.getElapsedMs() > 200);
   return { host, guest };
@@ -46,7 +46,9 @@ async function restartServer(whileDown = () => {}) {
 
 test('laps tapped while the relay is dead are on both devices after it restarts', async () => {
   const { host, guest } = await startRun();
-  await restartServer(() => [host, guest].forEach(device => device.tap('lap')));
+  await restartServer(() =>
+    [host, guest].forEach(device => device.tapControl('lap')),
+  );
   await waitUntil(
     () =>
       host.state.laps.length === 2 &&
@@ -57,10 +59,10 @@ test('laps tapped while the relay is dead are on both devices after it restarts'
 
 test('a lap tapped while the host is dead is recorded when it resumes', async () => {
   const { host, guest } = await startRun();
-  host.tap('lap');
+  host.tapControl('lap');
   host.killApp();
   await waitUntil(() => guest.snapshot.hostStatus === 'disconnected');
-  guest.tap('lap');
+  guest.tapControl('lap');
   await host.resumeSession();
   await waitUntil(() => guest.snapshot.unconfirmedLapTotals.length === 0);
   expect(host.state.laps.map(lap => lap.byDeviceId)).toEqual([
@@ -72,7 +74,7 @@ test('a lap tapped while the host is dead is recorded when it resumes', async ()
 test('a locked timer is still locked after a relay restart', async () => {
   const { host, guest } = await startRun(false);
   await restartServer();
-  guest.tap('lap');
+  guest.tapControl('lap');
   await waitUntil(() => guest.controlFailures.length > 0);
   expect([guest.controlFailures[0].reason, host.state.laps]).toEqual([
     'not-allowed',

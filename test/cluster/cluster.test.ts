@@ -22,7 +22,7 @@ function spawnRelay(port = '0') {
   });
 }
 
-/** A newcomer gets a snapshot, and everyone counts it, only if the whole room is on one relay. */
+/** A new guest gets a snapshot, and everyone counts it, only if the whole room is on one relay. */
 async function countSplitRooms() {
   const results = await Promise.allSettled(
     rooms.map(async members => {
@@ -49,11 +49,11 @@ beforeAll(async () => {
       await devices.createHost(STOPWATCH),
     ]),
   );
-  rooms.forEach(([host]) => host.tap('start'));
+  rooms.forEach(([host]) => host.tapControl('start'));
 });
 
 afterAll(async () => {
-  devices?.closeAll();
+  devices?.closeDevices();
   await Promise.all([
     loadBalancer?.stop(),
     ...relays.map(relay => stopProcess(relay.child)),
@@ -68,7 +68,7 @@ test('no room is split across three relays', async () => {
 
 test('no lap is lost when a relay dies', async () => {
   await stopProcess(relays[0].child);
-  rooms.forEach(([, guest]) => guest.tap('lap'));
+  rooms.forEach(([, guest]) => guest.tapControl('lap'));
   await waitUntil(() =>
     rooms.every(
       ([, guest]) => guest.snapshot.unconfirmedLapTotals.length === 0,
@@ -104,7 +104,7 @@ test('new codes reach all four relays', async () => {
       `NEW${codeIndex}`,
       { ca: loadBalancer.certificate },
     );
-    relayIds.add((await client.receive('heartbeat')).relayId);
+    relayIds.add((await client.receiveMessage('heartbeat')).relayId);
     client.socket.terminate();
   }
   expect(relayIds.size).toBe(4);

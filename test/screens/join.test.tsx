@@ -10,7 +10,7 @@ async function joinByLink(linkPrefix = 'sametick://join/') {
     simulation,
     initialUrl: linkPrefix + host.state.code,
   });
-  await app.advance(1005);
+  await app.advanceTime(1005);
   return { app, host };
 }
 
@@ -29,7 +29,7 @@ test('a link that arrives while the app is open joins with no tap', async () => 
   await act(async () =>
     deliverLink({ url: `sametick://join/${host.state.code}` }),
   );
-  await app.advance(1005);
+  await app.advanceTime(1005);
   expect(readTime()).toBe('00:01.00');
 });
 
@@ -42,27 +42,27 @@ test('a link that arrives during a hosted run asks first, then joins', async () 
     deliverLink({ url: `sametick://join/${host.state.code}` }),
   );
   expect(screen.getByText('This ends the timer.')).toBeOnTheScreen();
-  await app.press('Leave');
-  await app.advance(1005);
+  await app.pressControl('Leave');
+  await app.advanceTime(1005);
   expect(readTime()).toBe('00:01.00');
 });
 
 test('joining offline shows "No connection"', async () => {
   const app = await renderApp();
   app.platform.link.goOffline();
-  await app.press('Join');
-  await app.type('Session code', 'abc-234');
+  await app.pressControl('Join');
+  await app.typeText('Session code', 'abc-234');
   fireEvent(screen.getByLabelText('Session code'), 'submitEditing');
-  await app.advance(100);
+  await app.advanceTime(100);
   expect(screen.getByText('No connection')).toBeOnTheScreen();
 });
 
 test('a lap tapped while reconnecting is marked until the host confirms it', async () => {
   const { app } = await joinByLink();
   await act(async () => app.platform.link.disconnect());
-  await app.press('Lap');
+  await app.pressControl('Lap');
   expect(screen.getByTestId('lap-row')).toHaveTextContent(/Not confirmed yet/);
-  await app.advance(2000);
+  await app.advanceTime(2000);
   expect(screen.getByTestId('lap-row')).not.toHaveTextContent(
     /Not confirmed yet/,
   );
@@ -71,12 +71,12 @@ test('a lap tapped while reconnecting is marked until the host confirms it', asy
 test('"Session ended" follows 5 minutes without the host', async () => {
   const { app, host } = await joinByLink();
   host.killApp();
-  await app.advance(301_000);
+  await app.advanceTime(301_000);
   expect(screen.getByText('Session ended')).toBeOnTheScreen();
 });
 
 test('the badge shows the sync bound', async () => {
   const { app } = await joinByLink();
-  await app.press('Live');
+  await app.pressControl('Live');
   expect(screen.getByText(/^In sync within ±\d ms$/)).toBeOnTheScreen();
 });

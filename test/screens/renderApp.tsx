@@ -20,7 +20,7 @@ export async function renderApp({
 } = {}) {
   const platform = simulation.createPlatform({
     storage,
-    flaws: { rateError: 0 },
+    clockParameters: { rateError: 0 },
   });
   const services = {
     ...createStandInServices(platform),
@@ -30,26 +30,26 @@ export async function renderApp({
     },
   };
 
-  async function advance(durationMs) {
-    await act(() => simulation.advance(durationMs));
+  async function advanceTime(durationMs) {
+    await act(() => simulation.advanceTime(durationMs));
     await act(() => jest.advanceTimersByTimeAsync(50));
   }
-  async function press(name, role = 'button') {
+  async function pressControl(name, role = 'button') {
     fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-    await advance(0);
+    await advanceTime(0);
   }
-  async function type(label, text) {
+  async function typeText(label, text) {
     fireEvent.changeText(screen.getByLabelText(label), text);
-    await advance(0);
+    await advanceTime(0);
   }
   async function openSetup(mode) {
-    await press('New session');
-    await press(mode, 'radio');
+    await pressControl('New session');
+    await pressControl(mode, 'radio');
   }
   async function startTimer(mode) {
     await openSetup(mode);
-    await press('Start session');
-    await press('Start');
+    await pressControl('Start session');
+    await pressControl('Start');
   }
 
   const onRender = jest.fn();
@@ -58,15 +58,15 @@ export async function renderApp({
       <App services={services} />
     </Profiler>,
   );
-  await advance(0);
+  await advanceTime(0);
   return {
     simulation,
     onRender,
     platform,
     services,
-    advance,
-    press,
-    type,
+    advanceTime,
+    pressControl,
+    typeText,
     openSetup,
     startTimer,
   };

@@ -6,24 +6,24 @@ describe('stopwatch', () => {
   test('the time follows the clock', async () => {
     const app = await renderApp();
     await app.startTimer('Stopwatch');
-    await app.advance(12_347);
+    await app.advanceTime(12_347);
     expect(readTime()).toBe('00:12.34');
   });
 
   test('a touch pauses at its own timestamp, and its release does nothing more', async () => {
     const app = await renderApp();
     await app.startTimer('Stopwatch');
-    await app.advance(5000);
+    await app.advanceTime(5000);
     const button = screen.getByRole('button', { name: 'Pause' });
     fireEvent(button, 'pressIn', {
       nativeEvent: {
         timestamp: app.services.timeSource.readMonotonicMs() - 80,
       },
     });
-    await app.advance(2000);
+    await app.advanceTime(2000);
     fireEvent(button, 'pressOut');
-    await app.press('Start');
-    await app.advance(1000);
+    await app.pressControl('Start');
+    await app.advanceTime(1000);
     expect(readTime()).toBe('00:04.92');
   });
 
@@ -31,8 +31,8 @@ describe('stopwatch', () => {
     const app = await renderApp();
     await app.startTimer('Lap timer');
     for (const lapMs of [10_000, 15_000]) {
-      await app.advance(lapMs);
-      await app.press('Lap');
+      await app.advanceTime(lapMs);
+      await app.pressControl('Lap');
     }
     const [secondLap, firstLap] = screen.getAllByTestId('lap-row');
     expect(firstLap).toHaveTextContent('100:10.0000:10.00+00:00.00Fastest');
@@ -44,10 +44,10 @@ describe('stopwatch', () => {
     async action => {
       const app = await renderApp();
       await app.startTimer('Stopwatch');
-      await app.press('Lap');
-      await app.press(action);
+      await app.pressControl('Lap');
+      await app.pressControl(action);
       expect(screen.getByText(/erases 1 lap/)).toBeOnTheScreen();
-      await app.press('Cancel');
+      await app.pressControl('Cancel');
       expect(screen.getAllByTestId('lap-row')).toHaveLength(1);
     },
   );
@@ -55,9 +55,9 @@ describe('stopwatch', () => {
   test('laps can be shared as text', async () => {
     const app = await renderApp();
     await app.startTimer('Stopwatch');
-    await app.advance(1500);
+    await app.advanceTime(1500);
     for (const name of ['Lap', 'Export', 'Share as text']) {
-      await app.press(name);
+      await app.pressControl(name);
     }
     expect(app.services.requests.sharedTexts[0]).toContain('Lap 1: 00:01.50');
   });
@@ -67,7 +67,7 @@ describe('interval', () => {
   test('the phase and the time follow the clock', async () => {
     const app = await renderApp();
     await app.startTimer('Interval');
-    await app.advance(95_001);
+    await app.advanceTime(95_001);
     expect(screen.getByTestId('phase')).toHaveTextContent('Work 4/8');
     expect(readTime()).toBe('00:15');
   });
@@ -76,7 +76,7 @@ describe('interval', () => {
     const app = await renderApp();
     AccessibilityInfo.announceForAccessibility.mockClear();
     await app.startTimer('Interval');
-    await app.advance(250_000);
+    await app.advanceTime(250_000);
     const rounds = [1, 2, 3, 4, 5, 6, 7, 8];
     expect(
       AccessibilityInfo.announceForAccessibility.mock.calls.flat(),
@@ -92,16 +92,16 @@ describe('interval', () => {
   test('Skip is disabled while paused in the last phase', async () => {
     const app = await renderApp();
     await app.startTimer('Interval');
-    await app.advance(235_000);
-    await app.press('Pause');
+    await app.advanceTime(235_000);
+    await app.pressControl('Pause');
     expect(screen.getByRole('button', { name: 'Skip phase' })).toBeDisabled();
   });
 
   test('Mute silences this device', async () => {
     const app = await renderApp();
     await app.startTimer('Interval');
-    await app.press('Mute');
-    await app.advance(30_000);
+    await app.pressControl('Mute');
+    await app.advanceTime(30_000);
     expect(app.platform.getPlayedSounds()).toHaveLength(1);
   });
 
@@ -110,7 +110,7 @@ describe('interval', () => {
     await app.startTimer('Interval');
     const lockCounts = [];
     for (const name of ['Share', 'Close', 'Leave', 'Leave']) {
-      await app.press(name);
+      await app.pressControl(name);
       lockCounts.push(app.services.requests.wakeLockCount);
     }
     expect(lockCounts).toEqual([1, 1, 1, 0]);
@@ -120,9 +120,9 @@ describe('interval', () => {
 test('Share hands the link to the system dialog', async () => {
   const app = await renderApp();
   await app.startTimer('Countdown');
-  await app.press('Share');
-  await app.advance(100);
-  await app.press('Share');
+  await app.pressControl('Share');
+  await app.advanceTime(100);
+  await app.pressControl('Share');
   expect(app.services.requests.sharedTexts).toEqual([
     expect.stringMatching(/https:\/\/sametick\.test\/join\/[A-Z2-9]{6}$/),
   ]);
@@ -137,9 +137,9 @@ test('a crash in the screen shows a way back and keeps the timer', async () => {
   jest.spyOn(app.services.scheduler, 'setTimer').mockImplementationOnce(() => {
     throw new Error('Injected failure');
   });
-  await app.press('Full screen');
-  await app.advance(7000);
-  await app.press('Try again');
+  await app.pressControl('Full screen');
+  await app.advanceTime(7000);
+  await app.pressControl('Try again');
   consoleError.mockRestore();
   expect(readTime()).toBe('00:07.00');
 });
@@ -149,10 +149,10 @@ test.each(['Stopwatch', 'Interval'])(
   async mode => {
     const app = await renderApp();
     await app.startTimer(mode);
-    await app.advance(1000);
+    await app.advanceTime(1000);
     app.onRender.mockClear();
     for (let frameIndex = 0; frameIndex < 10; frameIndex++) {
-      await app.advance(310);
+      await app.advanceTime(310);
     }
     expect(readTime()).toMatch(/^00:(04|16)/);
     expect(app.onRender).not.toHaveBeenCalled();

@@ -13,7 +13,7 @@ test.each(['', '0', '-5', 'abc', '1441'])(
   async minutes => {
     const app = await renderApp();
     await app.openSetup('Countdown');
-    await app.type('Duration minutes', minutes);
+    await app.typeText('Duration minutes', minutes);
     expect(
       screen.getByRole('button', { name: 'Start session' }),
     ).toBeDisabled();
@@ -24,8 +24,8 @@ test.each(['', '0', '-5', 'abc', '1441'])(
 test("another mode's invalid field does not block Start", async () => {
   const app = await renderApp();
   await app.openSetup('Countdown');
-  await app.type('Duration minutes', '0');
-  await app.press('Stopwatch', 'radio');
+  await app.typeText('Duration minutes', '0');
+  await app.pressControl('Stopwatch', 'radio');
   expect(screen.getByRole('button', { name: 'Start session' })).toBeEnabled();
 });
 
@@ -37,8 +37,8 @@ test.each([
 ])('the %s chip gives a total of %s', async (chipName, expectedTotal) => {
   const app = await renderApp();
   await app.openSetup('Interval');
-  await app.type('Rounds', '0');
-  await app.press(chipName);
+  await app.typeText('Rounds', '0');
+  await app.pressControl(chipName);
   expect(screen.getByTestId('workout-total')).toHaveTextContent(expectedTotal);
 });
 
@@ -46,31 +46,31 @@ test('30/15 × 4 after a run of 45/15 × 4 has 30 s of work and a total of 03:00
   const app = await renderApp();
   async function fillWorkout(workSeconds) {
     await app.openSetup('Interval');
-    await app.type('Work seconds', workSeconds);
-    await app.type('Rest seconds', '15');
-    await app.type('Rounds', '4');
+    await app.typeText('Work seconds', workSeconds);
+    await app.typeText('Rest seconds', '15');
+    await app.typeText('Rounds', '4');
   }
   await fillWorkout('45');
   for (const name of ['Start session', 'Start', 'Leave', 'Leave']) {
-    await app.press(name);
+    await app.pressControl(name);
   }
   await fillWorkout('30');
   expect(screen.getByTestId('workout-total')).toHaveTextContent('03:00');
-  await app.press('Start session');
+  await app.pressControl('Start session');
   expect(readTime()).toBe('00:30');
 });
 
 test('a preset on Home reopens Setup with its further options', async () => {
   const app = await renderApp();
   await app.openSetup('Interval');
-  await app.press('Every minute on the minute');
-  await app.press('More options');
-  await app.type('Sets', '3');
-  await app.type('Exercise names', 'Squats\r\n\r\nPlank');
-  await app.type('Session title', 'Legs');
-  await app.press('Save as preset', 'checkbox');
+  await app.pressControl('Every minute on the minute');
+  await app.pressControl('More options');
+  await app.typeText('Sets', '3');
+  await app.typeText('Exercise names', 'Squats\r\n\r\nPlank');
+  await app.typeText('Session title', 'Legs');
+  await app.pressControl('Save as preset', 'checkbox');
   for (const name of ['Start session', 'Leave', /Legs/]) {
-    await app.press(name);
+    await app.pressControl(name);
   }
   expect(screen.getByLabelText('Sets')).toHaveDisplayValue('3');
   expect(screen.getByLabelText('Exercise names')).toHaveDisplayValue(
@@ -82,34 +82,34 @@ test('a preset on Home reopens Setup with its further options', async () => {
 test('Back asks before it discards typed text', async () => {
   const app = await renderApp();
   await app.openSetup('Stopwatch');
-  await app.type('Session title', '400 m');
-  await app.press('Back');
-  await app.press('Cancel');
+  await app.typeText('Session title', '400 m');
+  await app.pressControl('Back');
+  await app.pressControl('Cancel');
   expect(screen.getByLabelText('Session title')).toHaveDisplayValue('400 m');
 });
 
 test('a preset can be renamed', async () => {
   const app = await renderApp();
   await app.openSetup('Stopwatch');
-  await app.press('Save as preset', 'checkbox');
+  await app.pressControl('Save as preset', 'checkbox');
   for (const name of [
     'Start session',
     'Leave',
     /^Presets/,
     'Rename Stopwatch',
   ]) {
-    await app.press(name);
+    await app.pressControl(name);
   }
-  await app.type('Preset name', ' Sprints ');
-  await app.press('Rename');
+  await app.typeText('Preset name', ' Sprints ');
+  await app.pressControl('Rename');
   expect(readStoredRecords(app, 'preset')).toMatchObject([{ name: 'Sprints' }]);
 });
 
 test('changes in Settings are stored', async () => {
   const app = await renderApp();
-  await app.press(/^Settings/);
+  await app.pressControl(/^Settings/);
   fireEvent(screen.getByLabelText('Vibration'), 'valueChange', false);
-  await app.type('Display name', 'Lane 1');
+  await app.typeText('Display name', 'Lane 1');
   expect(readStoredRecords(app, 'settings')).toMatchObject([
     { vibration: false, displayName: 'Lane 1' },
   ]);

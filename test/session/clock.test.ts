@@ -5,7 +5,7 @@ import { startPair } from './startPair';
 
 test('the first frame after 3 minutes of sleep at 02:00 reads 05:00', async () => {
   const { simulation, host } = await startPair(STOPWATCH);
-  await simulation.advance(120_100);
+  await simulation.advanceTime(120_100);
   await simulation.sleepDevice(host, 180_000);
   expect(host.readDisplay()).toMatch(/^05:00\./);
 });
@@ -15,7 +15,7 @@ test.each(['host', 'guest'])(
   async role => {
     const pair = await startPair(STOPWATCH);
     await pair.simulation.sleepDevice(pair[role], 180_000);
-    await pair.simulation.advance(10_000);
+    await pair.simulation.advanceTime(10_000);
     expect(pair.host.getElapsedMs()).toBeCloseTo(190_000, -2);
     expect(pair.guest.getElapsedMs()).toBeCloseTo(pair.host.getElapsedMs(), -1);
   },
@@ -28,9 +28,9 @@ describe.each(['host', 'guest'])(
       'by %d ms with 08:00 left, all read 07:50 ten seconds later',
       async stepMs => {
         const pair = await startPair(createCountdown(600_000));
-        await pair.simulation.advance(120_100);
+        await pair.simulation.advanceTime(120_100);
         pair[role].platform.clock.stepWallClock(stepMs);
-        await pair.simulation.advance(10_000);
+        await pair.simulation.advanceTime(10_000);
         expect([pair.host.readDisplay(), pair.guest.readDisplay()]).toEqual([
           '07:50',
           '07:50',
@@ -41,7 +41,7 @@ describe.each(['host', 'guest'])(
     test('the next sync moves nothing', async () => {
       const pair = await startPair(STOPWATCH);
       pair[role].platform.clock.stepWallClock(-300_000);
-      await pair.simulation.advance(65_000);
+      await pair.simulation.advanceTime(65_000);
       expect(Math.abs(pair.guest.getElapsedMs() - 65_000)).toBeLessThan(6);
     });
 
@@ -49,19 +49,19 @@ describe.each(['host', 'guest'])(
       const pair = await startPair(createCountdown(60_000), {
         profile: NETWORK_PROFILES.cellular,
       });
-      await pair.simulation.advance(2000);
+      await pair.simulation.advanceTime(2000);
       pair[role].platform.clock.stepWallClock(3_600_000);
-      await pair.simulation.advance(5000);
+      await pair.simulation.advanceTime(5000);
       expect(pair.host.state.status).toBe('running');
       expect(pair[role].platform.getPlayedSounds()).toEqual([]);
     });
 
     test('a lap tapped before the jump is checked gets the true time', async () => {
       const pair = await startPair(STOPWATCH);
-      await pair.simulation.advance(5000);
+      await pair.simulation.advanceTime(5000);
       pair[role].platform.clock.stepWallClock(3_600_000);
-      pair[role].tap('lap');
-      await pair.simulation.advance(2000);
+      pair[role].tapControl('lap');
+      await pair.simulation.advanceTime(2000);
       expect(pair.host.state.laps[0].totalMs).toBeCloseTo(5000, -1);
     });
   },
@@ -72,7 +72,7 @@ test('a sleep of under 2 s in the background is credited', async () => {
   host.platform.setForeground(false);
   await simulation.sleepDevice(host, 900);
   host.platform.setForeground(true);
-  await simulation.advance(5000);
+  await simulation.advanceTime(5000);
   expect(host.getElapsedMs()).toBeCloseTo(5900, -1);
 });
 
@@ -80,7 +80,7 @@ test('a clock set forward during a sleep keeps only the sleep', async () => {
   const { simulation, host } = await startPair(STOPWATCH);
   await simulation.sleepDevice(host, 60_000);
   host.platform.clock.stepWallClock(30_000);
-  await simulation.advance(5000);
+  await simulation.advanceTime(5000);
   expect(host.getElapsedMs()).toBeCloseTo(65_000, -2);
 });
 
@@ -89,9 +89,9 @@ test('a timer started offline after a clock jump stays right when the relay retu
   const host = await simulation.createHost(STOPWATCH);
   host.platform.link.goOffline();
   host.platform.clock.stepWallClock(3_600_000);
-  host.tap('start');
+  host.tapControl('start');
   host.platform.link.isOnline = true;
-  await simulation.advance(10_000);
+  await simulation.advanceTime(10_000);
   expect(host.getElapsedMs()).toBeCloseTo(10_000, -1);
 });
 
@@ -101,7 +101,9 @@ test('a guest whose clock is 90 s slow is within 100 ms from its first frame', a
   });
   const wallOriginMs =
     host.getHostNowMs() - simulation.time.getNowMs() - 90_000;
-  const guest = await simulation.createGuest(host, { flaws: { wallOriginMs } });
+  const guest = await simulation.createGuest(host, {
+    clockParameters: { wallOriginMs },
+  });
   expect(Math.abs(guest.getElapsedMs() - host.getElapsedMs())).toBeLessThan(
     100,
   );
@@ -119,9 +121,9 @@ test('a guest sends three bursts of 5 pings in its first 10 s, then one about ev
   const simulation = new Simulation();
   const guest = simulation.startGuest(await simulation.createHost(STOPWATCH));
   const getPingCount = () => guest.platform.link.countSentMessages('ping');
-  await simulation.advance(10_000);
+  await simulation.advanceTime(10_000);
   expect(getPingCount()).toBe(15);
-  await simulation.advance(60_000);
+  await simulation.advanceTime(60_000);
   expect(getPingCount()).toBe(25);
 });
 
@@ -133,7 +135,7 @@ test.each(Object.keys(NETWORK_PROFILES))(
       hasCoarseClocks: true,
     });
     for (let sampleIndex = 0; sampleIndex < 200; sampleIndex++) {
-      await simulation.advance(3000);
+      await simulation.advanceTime(3000);
       expect(Math.abs(guest.getHostNowMs() - host.getHostNowMs())).toBeLessThan(
         guest.controller.getSyncBoundMs(),
       );
@@ -152,7 +154,7 @@ test.each([1, 2, 3, 4, 5])(
     const readings = [];
     for (let frameIndex = 0; frameIndex < 2000; frameIndex++) {
       readings.push(guest.getElapsedMs());
-      await simulation.advance(5);
+      await simulation.advanceTime(5);
     }
     expect(readings).toEqual(
       [...readings].sort((first, second) => first - second),
@@ -165,6 +167,6 @@ test('a clock set back while the host is closed does not freeze the resumed time
   host.killApp();
   host.platform.clock.stepWallClock(-3_600_000);
   await host.resumeSession();
-  await simulation.advance(5000);
+  await simulation.advanceTime(5000);
   expect(host.getElapsedMs()).toBeCloseTo(5000, -1);
 });

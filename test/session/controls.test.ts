@@ -8,9 +8,9 @@ const SLOW_LINK = { baseMs: 200, meanJitterMs: 0 };
 test('a pause at 12,347 ms reads 00:12.34 on the host and 25 guests', async () => {
   const { simulation, host } = await startPair(STOPWATCH);
   const guests = await simulation.createGuests(host, 25);
-  await simulation.advance(12_347 - host.getElapsedMs());
-  host.tap('pause');
-  await simulation.advance(500);
+  await simulation.advanceTime(12_347 - host.getElapsedMs());
+  host.tapControl('pause');
+  await simulation.advanceTime(500);
   expect([host, ...guests].map(device => device.readDisplay())).toEqual(
     Array(26).fill('00:12.34'),
   );
@@ -20,9 +20,9 @@ test("a guest's pause at 11.50 s that takes 400 ms reads 00:11.50 everywhere", a
   const { simulation, host, guest } = await startPair(STOPWATCH, {
     profile: SLOW_LINK,
   });
-  await simulation.advance(11_505);
-  guest.tap('pause');
-  await simulation.advance(2000);
+  await simulation.advanceTime(11_505);
+  guest.tapControl('pause');
+  await simulation.advanceTime(2000);
   expect([host.readDisplay(), guest.readDisplay()]).toEqual([
     '00:11.50',
     '00:11.50',
@@ -33,8 +33,8 @@ test('a guest sees its own pause before the host does', async () => {
   const { simulation, host, guest } = await startPair(STOPWATCH, {
     profile: SLOW_LINK,
   });
-  await simulation.advance(1000);
-  guest.tap('pause');
+  await simulation.advanceTime(1000);
+  guest.tapControl('pause');
   expect([guest.state.status, host.state.status]).toEqual([
     'paused',
     'running',
@@ -45,11 +45,11 @@ test("a slow guest's earlier pause replaces the host's later one", async () => {
   const { simulation, host, guest } = await startPair(STOPWATCH, {
     profile: SLOW_LINK,
   });
-  await simulation.advance(5005);
-  guest.tap('pause');
-  await simulation.advance(100);
-  host.tap('pause');
-  await simulation.advance(3000);
+  await simulation.advanceTime(5005);
+  guest.tapControl('pause');
+  await simulation.advanceTime(100);
+  host.tapControl('pause');
+  await simulation.advanceTime(3000);
   expect([host.readDisplay(), guest.readDisplay()]).toEqual([
     '00:05.00',
     '00:05.00',
@@ -67,14 +67,14 @@ test('ten pauses and resumes under jitter give equal paused values and no revers
   for (let cycleIndex = 0; cycleIndex < 10; cycleIndex++) {
     for (let frameIndex = 0; frameIndex < 100; frameIndex++) {
       const previousMs = guest.getElapsedMs();
-      await simulation.advance(16);
+      await simulation.advanceTime(16);
       expect(guest.getElapsedMs()).toBeGreaterThanOrEqual(previousMs);
     }
     const tapper = cycleIndex % 2 === 0 ? host : guest;
-    tapper.tap('pause');
-    await simulation.advance(1500);
+    tapper.tapControl('pause');
+    await simulation.advanceTime(1500);
     expect(guest.readDisplay()).toBe(host.readDisplay());
-    tapper.tap('start');
+    tapper.tapControl('start');
   }
 });
 
@@ -86,7 +86,7 @@ test.each([
   'an input event that is %d ms old pauses at %d ms',
   async (ageMs, expectedMs) => {
     const { simulation, host } = await startPair(STOPWATCH);
-    await simulation.advance(5000);
+    await simulation.advanceTime(5000);
     host.controller.sendControl(
       'pause',
       host.platform.clock.timeSource.readMonotonicMs() - ageMs,
@@ -100,9 +100,9 @@ test('the host refuses a guest of a locked timer, and the guest is told', async 
     ...STOPWATCH,
     guestsCanControl: false,
   });
-  await simulation.advance(1000);
-  guest.tap('pause');
-  await simulation.advance(1000);
+  await simulation.advanceTime(1000);
+  guest.tapControl('pause');
+  await simulation.advanceTime(1000);
   expect([host.state.status, guest.state.status]).toEqual([
     'running',
     'running',
@@ -117,12 +117,12 @@ test('thirty guests tapping within 200 ms make thirty laps', async () => {
     profile: NETWORK_PROFILES.cellular,
   });
   const guests = await simulation.createGuests(host, 30);
-  await simulation.advance(20_000);
+  await simulation.advanceTime(20_000);
   for (const guest of guests) {
-    guest.tap('lap');
-    await simulation.advance(200 / 30);
+    guest.tapControl('lap');
+    await simulation.advanceTime(200 / 30);
   }
-  await simulation.advance(30_000);
+  await simulation.advanceTime(30_000);
   expect(host.state.laps.map(lap => lap.byDeviceId).sort()).toEqual(
     guests.map(guest => guest.settings.deviceId).sort(),
   );
@@ -130,22 +130,22 @@ test('thirty guests tapping within 200 ms make thirty laps', async () => {
 
 test('a lap whose ack is lost is recorded once', async () => {
   const { simulation, host, guest } = await startPair(STOPWATCH);
-  await simulation.advance(1000);
+  await simulation.advanceTime(1000);
   guest.platform.link.shouldDropFrame = frame => frame.includes('"ack"');
-  guest.tap('lap');
-  await simulation.advance(9000);
+  guest.tapControl('lap');
+  await simulation.advanceTime(9000);
   expect(guest.platform.link.countSentMessages('control')).toBeGreaterThan(1);
   expect([host.state.laps.length, guest.state.laps.length]).toEqual([1, 1]);
 });
 
 test('a lost state is requested again', async () => {
   const { simulation, host, guest } = await startPair(STOPWATCH);
-  await simulation.advance(1000);
+  await simulation.advanceTime(1000);
   guest.platform.link.shouldDropFrame = frame => frame.includes('"state"');
-  host.tap('pause');
-  await simulation.advance(1000);
+  host.tapControl('pause');
+  await simulation.advanceTime(1000);
   guest.platform.link.shouldDropFrame = () => false;
-  await simulation.advance(35_000);
+  await simulation.advanceTime(35_000);
   expect(guest.state).toEqual(host.state);
 });
 
@@ -154,9 +154,9 @@ test('several people pressing Skip together skip one phase', async () => {
     profile: NETWORK_PROFILES.wifi,
   });
   const guests = await simulation.createGuests(host, 5);
-  await simulation.advance(5000);
-  [...guests, host].forEach(device => device.tap('skip'));
-  await simulation.advance(3000);
+  await simulation.advanceTime(5000);
+  [...guests, host].forEach(device => device.tapControl('skip'));
+  await simulation.advanceTime(3000);
   expect(getPhaseAt(TABATA, host.getElapsedMs())).toMatchObject({
     kind: 'rest',
     round: 1,
@@ -167,10 +167,10 @@ test('a reset that races with an unseen lap is abandoned, and its sender is told
   const { simulation, host, guest } = await startPair(STOPWATCH, {
     profile: SLOW_LINK,
   });
-  await simulation.advance(1000);
-  host.tap('lap');
-  guest.tap('reset');
-  await simulation.advance(15_000);
+  await simulation.advanceTime(1000);
+  host.tapControl('lap');
+  guest.tapControl('reset');
+  await simulation.advanceTime(15_000);
   expect([host.state.laps.length, guest.state.laps.length]).toEqual([1, 1]);
   expect(guest.controlFailures).toEqual([
     { action: 'reset', reason: 'unconfirmed' },
@@ -180,13 +180,13 @@ test('a reset that races with an unseen lap is abandoned, and its sender is told
 describe('a guest that taps while its link is down', () => {
   async function tapOffline(action) {
     const pair = await startPair(STOPWATCH);
-    await pair.simulation.advance(3000);
+    await pair.simulation.advanceTime(3000);
     pair.guest.platform.link.goOffline();
-    pair.guest.tap(action);
+    pair.guest.tapControl(action);
     const reconnectAfter = async delayMs => {
-      await pair.simulation.advance(delayMs);
+      await pair.simulation.advanceTime(delayMs);
       pair.guest.platform.link.isOnline = true;
-      await pair.simulation.advance(6000);
+      await pair.simulation.advanceTime(6000);
     };
     return { ...pair, reconnectAfter };
   }
@@ -229,8 +229,8 @@ describe('a guest that taps while its link is down', () => {
 
   test('is told when a reset makes its lap obsolete', async () => {
     const { host, guest, reconnectAfter } = await tapOffline('lap');
-    host.tap('reset');
-    host.tap('start');
+    host.tapControl('reset');
+    host.tapControl('start');
     await reconnectAfter(1000);
     expect(guest.controlFailures).toEqual([
       { action: 'lap', reason: 'run-ended' },
@@ -239,9 +239,9 @@ describe('a guest that taps while its link is down', () => {
 
   test('does not pause a timer that was started again since', async () => {
     const { simulation, host, reconnectAfter } = await tapOffline('pause');
-    await simulation.advance(500);
-    host.tap('pause');
-    host.tap('start');
+    await simulation.advanceTime(500);
+    host.tapControl('pause');
+    host.tapControl('start');
     await reconnectAfter(500);
     expect(host.state.status).toBe('running');
   });

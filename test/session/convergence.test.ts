@@ -48,16 +48,16 @@ async function runScenario(setup, { seed, profile, steps }) {
       device.activity.snapshot &&
       (kind !== 'lap' || device.state.status === 'running')
     ) {
-      device.tap(kind);
+      device.tapControl(kind);
       tappedLapCounts[deviceIndex] += kind === 'lap' ? 1 : 0;
     }
-    await simulation.advance(delayMs);
+    await simulation.advanceTime(delayMs);
   }
 
   for (const device of devices) {
     device.platform.link.shouldDropFrame = () => false;
   }
-  await simulation.advance(60_000);
+  await simulation.advanceTime(60_000);
   return { host, devices, tappedLapCounts };
 }
 

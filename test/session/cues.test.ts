@@ -30,7 +30,7 @@ async function startListening(setup, simulationOptions) {
 
 test('a 20 s phase warns at 17, 18 and 19 s and cues the next at 20 s', async () => {
   const { simulation, guest, listSounds } = await startListening(TABATA);
-  await simulation.advance(21_000);
+  await simulation.advanceTime(21_000);
   expect(listSounds(guest)).toEqual([
     'work@0',
     'warning@17',
@@ -44,7 +44,7 @@ test('phases under 5 s have no warnings', async () => {
   const { simulation, guest, listSounds } = await startListening(
     createInterval({ workMs: 3000, restMs: 2000, rounds: 2 }),
   );
-  await simulation.advance(15_000);
+  await simulation.advanceTime(15_000);
   expect(listSounds(guest)).toEqual([
     'work@0',
     'rest@3',
@@ -61,7 +61,7 @@ describe('settings', () => {
     );
     Object.assign(guest.settings, settings);
     guest.platform.setForeground(isForeground);
-    await simulation.advance(31_000);
+    await simulation.advanceTime(31_000);
     return { sounds: listSounds(guest), vibrations: guest.platform.vibrations };
   }
 
@@ -105,47 +105,47 @@ describe('settings', () => {
     const { simulation, guest, listSounds } = await startListening(
       createCountdown(5000),
     );
-    await simulation.advance(4900);
+    await simulation.advanceTime(4900);
     guest.settings.sound = false;
     guest.controller.handleSettingsChange();
-    await simulation.advance(1000);
+    await simulation.advanceTime(1000);
     expect(listSounds(guest)).toEqual([]);
   });
 });
 
 test.each([
-  ['Pause', host => host.tap('pause')],
-  ['Reset', host => host.tap('reset')],
+  ['Pause', host => host.tapControl('pause')],
+  ['Reset', host => host.tapControl('reset')],
   ['Leave', host => host.controller.leaveSession()],
 ])('%s with 2.5 s left cancels every further cue', async (_, interrupt) => {
   const { simulation, host, listSounds } = await startListening(TABATA);
-  await simulation.advance(17_500);
+  await simulation.advanceTime(17_500);
   interrupt(host);
-  await simulation.advance(30_000);
+  await simulation.advanceTime(30_000);
   expect(listSounds(host)).toEqual(['work@0', 'warning@17']);
 });
 
 test('Skip cancels the warnings and cues the phase that it begins', async () => {
   const { simulation, host, guest, listSounds } = await startListening(TABATA);
-  await simulation.advance(17_500);
-  host.tap('skip');
-  await simulation.advance(5000);
+  await simulation.advanceTime(17_500);
+  host.tapControl('skip');
+  await simulation.advanceTime(5000);
   expect(listSounds(guest)).toEqual(['work@0', 'warning@17', 'rest@17.5']);
 });
 
 test('resuming inside a phase does not cue it again', async () => {
   const { simulation, host, guest, listSounds } = await startListening(TABATA);
   for (const action of ['pause', 'start']) {
-    await simulation.advance(500);
-    host.tap(action);
+    await simulation.advanceTime(500);
+    host.tapControl(action);
   }
-  await simulation.advance(5000);
+  await simulation.advanceTime(5000);
   expect(listSounds(guest)).toEqual(['work@0']);
 });
 
 test('joining a Tabata at 95 s first shows Work 4/8 with 00:15', async () => {
   const { simulation, host } = await startPair(TABATA);
-  await simulation.advance(95_000);
+  await simulation.advanceTime(95_000);
   const guest = await simulation.createGuest(host);
   expect(getPhaseAt(TABATA, guest.getElapsedMs())).toMatchObject({
     kind: 'work',
@@ -156,13 +156,13 @@ test('joining a Tabata at 95 s first shows Work 4/8 with 00:15', async () => {
 
 test('a Tabata that sleeps from 5 s to 205 s plays no backlog', async () => {
   const { simulation, guest, listSounds } = await startListening(TABATA);
-  await simulation.advance(5100);
+  await simulation.advanceTime(5100);
   await simulation.sleepDevice(guest, 200_000);
   expect([
     getPhaseAt(TABATA, guest.getElapsedMs()),
     guest.readDisplay(),
   ]).toMatchObject([{ kind: 'rest', round: 7 }, '00:05']);
-  await simulation.advance(6000);
+  await simulation.advanceTime(6000);
   expect(listSounds(guest)).toEqual([
     'work@0',
     'warning@207',
@@ -181,7 +181,7 @@ test('a 30 s countdown left for 2 minutes reads 00:00 and is finished', async ()
 test('the default Pomodoro hidden for 27 minutes is in a short break with 03:00', async () => {
   const { simulation, guest } = await startPair(POMODORO);
   guest.platform.setForeground(false);
-  await simulation.advance(27 * 60_000 + 200);
+  await simulation.advanceTime(27 * 60_000 + 200);
   expect([
     getPhaseAt(POMODORO, guest.getElapsedMs()).kind,
     guest.readDisplay(),
@@ -191,8 +191,8 @@ test('the default Pomodoro hidden for 27 minutes is in a short break with 03:00'
 test('after two focus periods and a reset, the long break begins at 1:55:00', async () => {
   const { simulation, host } = await startPair(POMODORO);
   await simulation.sleepDevice(host, 56 * 60_000);
-  host.tap('reset');
-  host.tap('start');
+  host.tapControl('reset');
+  host.tapControl('start');
   await simulation.sleepDevice(host, 115 * 60_000 + 1000);
   expect(getPhaseAt(POMODORO, host.getElapsedMs())).toMatchObject({
     kind: 'longBreak',
@@ -209,9 +209,9 @@ test('guests 80 ms ahead and behind alert exactly once in each of 20 runs', asyn
     profile: { baseMs: 161, meanJitterMs: 1, extraUplinkMs: -160 },
   });
   for (let runIndex = 0; runIndex < 20; runIndex++) {
-    await simulation.advance(6000);
-    host.tap('reset');
-    host.tap('start');
+    await simulation.advanceTime(6000);
+    host.tapControl('reset');
+    host.tapControl('start');
   }
   expect(
     [host, aheadGuest, behindGuest].map(
@@ -224,10 +224,10 @@ test('a guest that reloads just after the finish does not alert again', async ()
   const { simulation, host, guest, listSounds } = await startListening(
     createCountdown(5000),
   );
-  await simulation.advance(5200);
+  await simulation.advanceTime(5200);
   guest.killApp();
   guest.controller.joinSession(host.state.code);
-  await simulation.advance(5000);
+  await simulation.advanceTime(5000);
   expect(listSounds(guest)).toEqual(['finish@5']);
 });
 
@@ -253,13 +253,13 @@ describe('on any workout', () => {
           const cueTimes = [];
           guest.controller.cues.subscribe(({ cue }) => cueTimes.push(cue.atMs));
           while (guest.getStatus() !== 'finished') {
-            await simulation.advance(1000 + simulation.random() * 4000);
+            await simulation.advanceTime(1000 + simulation.random() * 4000);
             const device = simulation.random() < 0.5 ? host : guest;
             device.platform.clock.stepWallClock(
               (simulation.random() - 0.5) * 20_000,
             );
           }
-          await simulation.advance(5000);
+          await simulation.advanceTime(5000);
           expect(cueTimes).toEqual([...new Set(cueTimes)]);
           const boundarySounds = guest.platform
             .getPlayedSounds()
@@ -285,7 +285,7 @@ describe('on any workout', () => {
           const joinSecond = Math.floor(
             (simulation.random() * Math.min(getTotalMs(setup), 600_000)) / 1000,
           );
-          await simulation.advance(joinSecond * 1000 + 300);
+          await simulation.advanceTime(joinSecond * 1000 + 300);
           const guest = await simulation.createGuest(host);
           expect(getPhaseAt(setup, guest.getElapsedMs())).toEqual(
             getPhaseAt(setup, host.getElapsedMs()),

@@ -6,22 +6,22 @@ import { startPair } from './startPair';
 const SOLO_OPTIONS = { ...STOPWATCH, title: null, guestsCanControl: false };
 
 /** Creates another device that claims `host`'s code under `host`'s deviceId, with its own key. */
-async function createImpostor(simulation, host) {
+async function createConflictingHost(simulation, host) {
   const [record] = await createRecordStores(
     host.platform.storage.openTab(),
-  ).recoveries.loadAll();
-  const impostor = simulation.createDevice({
+  ).recoveries.loadAllRecords();
+  const conflictingHost = simulation.createDevice({
     deviceId: host.settings.deviceId,
   });
-  const state = { ...record.run.state, title: 'Impostor', epoch: 99 };
-  impostor.controller.resumeSession({
+  const state = { ...record.run.state, title: 'Other host', epoch: 99 };
+  conflictingHost.controller.resumeSession({
     ...record,
     run: { ...record.run, state },
     hostKey: 'other',
     isShared: true,
   });
-  await simulation.advance(100);
-  return impostor;
+  await simulation.advanceTime(100);
+  return conflictingHost;
 }
 
 describe('before sharing', () => {
@@ -29,8 +29,8 @@ describe('before sharing', () => {
     const simulation = new Simulation();
     const host = simulation.createDevice();
     host.controller.hostSession(SOLO_OPTIONS);
-    host.tap('start');
-    await simulation.advance(60_000);
+    host.tapControl('start');
+    await simulation.advanceTime(60_000);
     expect([host.snapshot.connection, host.platform.link.sentFrames]).toEqual([
       'live',
       [],
@@ -41,11 +41,11 @@ describe('before sharing', () => {
     const simulation = new Simulation();
     const host = simulation.createDevice();
     host.controller.hostSession(SOLO_OPTIONS);
-    const impostor = await createImpostor(simulation, host);
+    const conflictingHost = await createConflictingHost(simulation, host);
     host.controller.shareSession();
-    await simulation.advance(1000);
+    await simulation.advanceTime(1000);
     expect(host.snapshot.shareStatus).toBe('shared');
-    expect(host.state.code).not.toBe(impostor.state.code);
+    expect(host.state.code).not.toBe(conflictingHost.state.code);
   });
 });
 
@@ -54,9 +54,9 @@ describe('joining', () => {
     const simulation = new Simulation();
     const guest = simulation.createDevice();
     guest.controller.joinSession('ZZZZZZ');
-    await simulation.advance(7999);
+    await simulation.advanceTime(7999);
     expect(guest.activity.joinAttempt.status).toBe('joining');
-    await simulation.advance(1);
+    await simulation.advanceTime(1);
     expect(guest.activity.joinAttempt.status).toBe('not-found');
   });
 
@@ -65,7 +65,7 @@ describe('joining', () => {
     host.platform.link.shouldDropFrame = (_, direction) =>
       direction === 'uplink';
     const guest = simulation.startGuest(host);
-    await simulation.advance(8000);
+    await simulation.advanceTime(8000);
     expect(guest.activity.joinAttempt.status).toBe('not-found');
   });
 
@@ -74,7 +74,7 @@ describe('joining', () => {
     const host = await simulation.createHost(STOPWATCH);
     const guest = simulation.startGuest(host);
     await simulation.sleepDevice(host, 30_000);
-    await simulation.advance(3000);
+    await simulation.advanceTime(3000);
     expect(guest.snapshot.participantCount).toBe(2);
   });
 });
@@ -83,9 +83,9 @@ describe("a guest's own link", () => {
   test('reads Reconnecting when lost, then Offline after 10 s', async () => {
     const { simulation, guest } = await startPair(STOPWATCH);
     guest.platform.link.goOffline();
-    await simulation.advance(9999);
+    await simulation.advanceTime(9999);
     expect(guest.snapshot.connection).toBe('reconnecting');
-    await simulation.advance(1);
+    await simulation.advanceTime(1);
     expect(guest.snapshot).toMatchObject({
       connection: 'offline',
       hostStatus: 'connected',
@@ -96,23 +96,23 @@ describe("a guest's own link", () => {
     const { simulation, guest } = await startPair(STOPWATCH);
     guest.platform.link.disconnect();
     guest.platform.setForeground(true);
-    await simulation.advance(50);
+    await simulation.advanceTime(50);
     expect(guest.snapshot.connection).toBe('live');
   });
 
   test('when silently dropped for 60 s, leaves Live, keeps ticking and then takes the paused value', async () => {
     const { simulation, host, guest } = await startPair(STOPWATCH);
-    await simulation.advance(1000);
+    await simulation.advanceTime(1000);
     guest.platform.link.shouldDropFrame = () => true;
-    host.tap('pause');
-    await simulation.advance(15_000);
+    host.tapControl('pause');
+    await simulation.advanceTime(15_000);
     expect([guest.snapshot.connection, guest.getStatus()]).toEqual([
       'reconnecting',
       'running',
     ]);
-    await simulation.advance(45_000);
+    await simulation.advanceTime(45_000);
     guest.platform.link.shouldDropFrame = () => false;
-    await simulation.advance(12_000);
+    await simulation.advanceTime(12_000);
     expect([guest.snapshot.connection, guest.readDisplay()]).toEqual([
       'live',
       host.readDisplay(),
@@ -123,9 +123,9 @@ describe("a guest's own link", () => {
 describe('when the host is gone', () => {
   test('from 00:30, the guest reads 01:30 a minute later', async () => {
     const { simulation, host, guest } = await startPair(STOPWATCH);
-    await simulation.advance(30_100);
+    await simulation.advanceTime(30_100);
     host.killApp();
-    await simulation.advance(60_000);
+    await simulation.advanceTime(60_000);
     expect([
       guest.snapshot.hostStatus,
       guest.readDisplay().slice(0, 5),
@@ -134,9 +134,9 @@ describe('when the host is gone', () => {
 
   test('the guest finishes and alerts by itself', async () => {
     const { simulation, host, guest } = await startPair(createCountdown(5000));
-    await simulation.advance(1000);
+    await simulation.advanceTime(1000);
     host.killApp();
-    await simulation.advance(5000);
+    await simulation.advanceTime(5000);
     expect([guest.getStatus(), guest.platform.vibrations]).toEqual([
       'finished',
       ['finish'],
@@ -145,10 +145,10 @@ describe('when the host is gone', () => {
 
   test('the display stops after 5 minutes and keeps its laps', async () => {
     const { simulation, host, guest } = await startPair(STOPWATCH);
-    host.tap('lap');
-    await simulation.advance(10_100);
+    host.tapControl('lap');
+    await simulation.advanceTime(10_100);
     host.killApp();
-    await simulation.advance(400_000);
+    await simulation.advanceTime(400_000);
     expect([
       guest.snapshot.hostStatus,
       guest.readDisplay().slice(0, 5),
@@ -159,9 +159,9 @@ describe('when the host is gone', () => {
   test('an ended session resumes when the host returns', async () => {
     const { simulation, host, guest } = await startPair(STOPWATCH);
     host.killApp();
-    await simulation.advance(400_000);
+    await simulation.advanceTime(400_000);
     await host.resumeSession();
-    await simulation.advance(2000);
+    await simulation.advanceTime(2000);
     expect(guest.snapshot.hostStatus).toBe('connected');
     expect(guest.getElapsedMs()).toBeCloseTo(402_000, -2);
   });
@@ -171,15 +171,15 @@ describe('a host killed at 40 s with two laps and reopened 20 s later', () => {
   async function killAndResume(beforeKill) {
     const { simulation, host, guest } = await startPair(STOPWATCH);
     for (let lapIndex = 0; lapIndex < 2; lapIndex++) {
-      await simulation.advance(20_050);
-      host.tap('lap');
+      await simulation.advanceTime(20_050);
+      host.tapControl('lap');
     }
     beforeKill(host);
-    await simulation.advance(600);
+    await simulation.advanceTime(600);
     host.killApp();
-    await simulation.advance(19_400);
+    await simulation.advanceTime(19_400);
     await host.resumeSession();
-    await simulation.advance(200);
+    await simulation.advanceTime(200);
     return [host, guest].map(device => [
       device.readDisplay().slice(0, 5),
       device.state.laps.length,
@@ -194,7 +194,7 @@ describe('a host killed at 40 s with two laps and reopened 20 s later', () => {
   });
 
   test('is still at 00:40 if it was paused', async () => {
-    expect(await killAndResume(host => host.tap('pause'))).toEqual(
+    expect(await killAndResume(host => host.tapControl('pause'))).toEqual(
       Array(2).fill(['00:40', 2, 2]),
     );
   });
@@ -210,7 +210,7 @@ describe('the recovery record', () => {
   test('is deleted by Leave', async () => {
     const { simulation, host } = await startPair(STOPWATCH);
     host.controller.leaveSession();
-    await simulation.advance(1000);
+    await simulation.advanceTime(1000);
     expect(host.platform.storage.items.size).toBe(0);
   });
 
@@ -223,44 +223,47 @@ describe('the recovery record', () => {
       if (isShared) {
         firstTab.controller.shareSession();
       }
-      await simulation.advance(1000);
+      await simulation.advanceTime(1000);
       const secondTab = simulation.createDevice({
         storage: firstTab.platform.storage,
       });
       await secondTab.resumeSession();
-      await simulation.advance(20_000);
+      await simulation.advanceTime(20_000);
       expect([
         firstTab.snapshot.hostStatus,
         secondTab.snapshot.hostStatus,
       ]).toEqual(['replaced', 'connected']);
       firstTab.controller.leaveSession();
-      await simulation.advance(1000);
+      await simulation.advanceTime(1000);
       expect(secondTab.platform.storage.items.size).toBe(1);
     },
   );
 });
 
-describe('after a relay restart in which an impostor claims the code first', () => {
+describe('after a relay restart in which a conflicting host claims the code first', () => {
   async function contestCode() {
     const pair = await startPair(STOPWATCH);
     pair.simulation.hub.restartRelay();
-    const impostor = await createImpostor(pair.simulation, pair.host);
-    await pair.simulation.advance(5000);
-    return { ...pair, impostor };
+    const conflictingHost = await createConflictingHost(
+      pair.simulation,
+      pair.host,
+    );
+    await pair.simulation.advanceTime(5000);
+    return { ...pair, conflictingHost };
   }
 
   test('the guest finds its own host', async () => {
     const { simulation, host, guest } = await contestCode();
-    host.tap('pause');
-    await simulation.advance(500);
+    host.tapControl('pause');
+    await simulation.advanceTime(500);
     expect(guest.state).toEqual(host.state);
   });
 
-  test('the host is told until the impostor leaves', async () => {
-    const { simulation, host, impostor } = await contestCode();
+  test('the host is told until a conflicting host leaves', async () => {
+    const { simulation, host, conflictingHost } = await contestCode();
     expect(host.snapshot.shareStatus).toBe('contested');
-    impostor.controller.leaveSession();
-    await simulation.advance(500);
+    conflictingHost.controller.leaveSession();
+    await simulation.advanceTime(500);
     expect(host.snapshot.shareStatus).toBe('shared');
   });
 });

@@ -5,7 +5,7 @@ export async function startPair(setup, simulationOptions = {}) {
   const simulation = new Simulation(simulationOptions);
   const host = await simulation.createHost(setup);
   const guest = await simulation.createGuest(host);
-  await simulation.advance(10_000);
-  host.tap('start');
+  await simulation.advanceTime(10_000);
+  host.tapControl('start');
   return { simulation, host, guest };
 }

@@ -23,7 +23,7 @@ export function createSampleState(code: string): SessionState {
 
 /** A real socket that speaks the wire protocol directly, without the app's session layer. */
 export class RawClient {
-  /** Received messages that `receive` has not returned yet. */
+  /** Received messages that `receiveMessage` has not returned yet. */
   readonly inbox: RelayMessage[] = [];
   readonly closeCode: Promise<number>;
 
@@ -73,10 +73,10 @@ export class RawClient {
     fields?: Partial<JoinMessage>,
   ): Promise<RelayMessageOf<'presence' | 'error'>> {
     this.sendJoin(role, fields);
-    return this.receive('presence', 'error');
+    return this.receiveMessage('presence', 'error');
   }
 
-  async receive<Type extends RelayMessage['type']>(
+  async receiveMessage<Type extends RelayMessage['type']>(
     ...types: Type[]
   ): Promise<RelayMessageOf<Type>> {
     const signal = AbortSignal.timeout(RECEIVE_TIMEOUT_MS);
@@ -92,8 +92,8 @@ export class RawClient {
   }
 
   /** Resolves once the relay has handled everything sent so far, and its answers have arrived. */
-  async flush(): Promise<void> {
+  async flushMessages(): Promise<void> {
     this.send({ type: 'heartbeat', t0: -1 });
-    while ((await this.receive('heartbeat')).t0 !== -1) {}
+    while ((await this.receiveMessage('heartbeat')).t0 !== -1) {}
   }
 }

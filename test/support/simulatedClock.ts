@@ -1,7 +1,7 @@
 import type { Cancel, Scheduler, TimeSource } from '../../src/types/time';
 import type { Timeline } from './virtualTime';
 
-export interface ClockFlaws {
+export interface ClockParameters {
   /** The wall clock's reading at true time 0. */
   wallOriginMs: number;
   /** 50e-6 runs 50 ppm fast. */
@@ -22,8 +22,8 @@ export class SimulatedClock implements Scheduler {
       const monotonicMs =
         this.convertToLocalMs(this.sleepStartMs ?? this.timeline.getNowMs()) -
         this.sleptMs;
-      return this.flaws.isCoarse
-        ? Math.floor(monotonicMs + (this.flaws.wallOriginMs % 1))
+      return this.clockParameters.isCoarse
+        ? Math.floor(monotonicMs + (this.clockParameters.wallOriginMs % 1))
         : monotonicMs;
     },
     readWallMs: () => Math.floor(this.getExactWallMs()),
@@ -37,12 +37,12 @@ export class SimulatedClock implements Scheduler {
 
   constructor(
     private readonly timeline: Timeline,
-    private readonly flaws: ClockFlaws,
+    private readonly clockParameters: ClockParameters,
   ) {}
 
   getExactWallMs(): number {
     return (
-      this.flaws.wallOriginMs +
+      this.clockParameters.wallOriginMs +
       this.wallStepMs +
       this.convertToLocalMs(this.timeline.getNowMs())
     );
@@ -86,7 +86,7 @@ export class SimulatedClock implements Scheduler {
   }
 
   private convertToLocalMs(trueMs: number): number {
-    const { rateError, wanderPhase } = this.flaws;
+    const { rateError, wanderPhase } = this.clockParameters;
     const wanderMs =
       wanderPhase === undefined
         ? 0

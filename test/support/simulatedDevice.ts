@@ -68,7 +68,7 @@ export class SimulatedDevice {
     return formatMainTime(this.state, this.getElapsedMs());
   }
 
-  tap(action: TimerAction): void {
+  tapControl(action: TimerAction): void {
     this.controller.sendControl(action);
   }
 
@@ -80,7 +80,7 @@ export class SimulatedDevice {
   }
 
   async resumeSession(): Promise<void> {
-    const [record] = await this.records.recoveries.loadAll();
+    const [record] = await this.records.recoveries.loadAllRecords();
     if (!record) {
       throw new Error(`${this.settings.deviceId} has no recovery record`);
     }

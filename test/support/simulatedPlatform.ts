@@ -5,7 +5,7 @@ import type { Hub } from './hub';
 import type { HubLink } from './hubLink';
 import { MemoryStorage } from './memoryStorage';
 import type { NetworkProfile } from './networkProfiles';
-import { SimulatedClock, type ClockFlaws } from './simulatedClock';
+import { SimulatedClock, type ClockParameters } from './simulatedClock';
 
 export interface RecordedSound {
   kind: CueKind;
@@ -26,11 +26,11 @@ export class SimulatedPlatform {
   constructor(
     private readonly hub: Hub,
     profile: NetworkProfile,
-    flaws: ClockFlaws,
+    clockParameters: ClockParameters,
     readonly storage: MemoryStorage = new MemoryStorage(),
   ) {
     const { timeline, random } = hub;
-    this.clock = new SimulatedClock(timeline, flaws);
+    this.clock = new SimulatedClock(timeline, clockParameters);
     this.link = hub.createLink(profile);
     this.services = {
       timeSource: this.clock.timeSource,

@@ -4,7 +4,7 @@ import { Hub } from './hub';
 import type { MemoryStorage } from './memoryStorage';
 import { NETWORK_PROFILES, type NetworkProfile } from './networkProfiles';
 import { createSeededRandom, drawSymmetric, type Random } from './seededRandom';
-import type { ClockFlaws } from './simulatedClock';
+import type { ClockParameters } from './simulatedClock';
 import { SimulatedDevice } from './simulatedDevice';
 import { SimulatedPlatform } from './simulatedPlatform';
 import { VirtualTime } from './virtualTime';
@@ -23,7 +23,7 @@ export interface SimulationOptions {
 
 export interface DeviceOptions {
   profile?: NetworkProfile;
-  flaws?: Partial<ClockFlaws>;
+  clockParameters?: Partial<ClockParameters>;
   storage?: MemoryStorage;
   deviceId?: string;
 }
@@ -42,7 +42,7 @@ export class Simulation {
     this.profile = options.profile ?? NETWORK_PROFILES.lan;
   }
 
-  drawClockFlaws(): ClockFlaws {
+  drawClockParameters(): ClockParameters {
     return {
       wallOriginMs:
         TRUE_WALL_ORIGIN_MS + drawSymmetric(this.random, MAX_CLOCK_ERROR_MS),
@@ -56,13 +56,13 @@ export class Simulation {
 
   createPlatform({
     profile = this.profile,
-    flaws,
+    clockParameters,
     storage,
   }: DeviceOptions = {}): SimulatedPlatform {
     return new SimulatedPlatform(
       this.hub,
       profile,
-      { ...this.drawClockFlaws(), ...flaws },
+      { ...this.drawClockParameters(), ...clockParameters },
       storage,
     );
   }
@@ -121,8 +121,8 @@ export class Simulation {
     return guests;
   }
 
-  advance(durationMs: number): Promise<void> {
-    return this.time.advance(durationMs);
+  advanceTime(durationMs: number): Promise<void> {
+    return this.time.advanceTime(durationMs);
   }
 
   async advanceUntil(isDone: () => boolean): Promise<void> {
@@ -133,7 +133,7 @@ export class Simulation {
           `Condition not met within ${WAIT_TIMEOUT_MS} ms: ${isDone}`,
         );
       }
-      await this.advance(WAIT_STEP_MS);
+      await this.advanceTime(WAIT_STEP_MS);
     }
   }
 
@@ -144,7 +144,7 @@ export class Simulation {
   ): Promise<void> {
     platform.link.goOffline();
     platform.clock.sleep();
-    await this.advance(durationMs);
+    await this.advanceTime(durationMs);
     platform.clock.wake();
     platform.link.isOnline = true;
   }

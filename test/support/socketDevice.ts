@@ -35,19 +35,19 @@ export class SocketDeviceGroup {
     return guest;
   }
 
-  closeAll(): void {
+  closeDevices(): void {
     this.devices.forEach(device => device.controller.closeSession());
   }
 
   private createDevice(): SimulatedDevice {
-    const flaws = {
+    const clockParameters = {
       wallOriginMs: Date.now() + Math.random() * 1e7,
       rateError: 0,
     };
     const platform = new SimulatedPlatform(
       new Hub(realTime, Math.random),
       NETWORK_PROFILES.lan,
-      flaws,
+      clockParameters,
     );
     platform.services.openSocket = (code, handlers) => {
       const socket = new WebSocket(

@@ -44,7 +44,7 @@ export async function openStoredLapTimer(
     Date.now(),
   );
   await writeStoredRecords(app, records =>
-    records.recoveries.save('stored', {
+    records.recoveries.saveRecord('stored', {
       id: 'stored',
       run: updateRun(run, {
         status: 'paused',

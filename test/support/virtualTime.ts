@@ -36,7 +36,7 @@ export class VirtualTime implements Timeline {
   }
 
   /** Runs the due timers in order and lets promises settle after each. */
-  async advance(durationMs: number): Promise<void> {
+  async advanceTime(durationMs: number): Promise<void> {
     const endMs = this.nowMs + durationMs;
     do {
       await new Promise(resolve => process.nextTick(resolve));

@@ -36,7 +36,7 @@ test.each([
   const storage = new MemoryStorage();
   storage.items.set(key, JSON.stringify(envelope));
   expect(
-    await createRecordStores(storage.openTab())[storeName].loadAll(),
+    await createRecordStores(storage.openTab())[storeName].loadAllRecords(),
   ).toEqual([envelope.data]);
 });
 

@@ -14,7 +14,7 @@ export function useSessionRestore(id: string): boolean {
       return undefined;
     }
     let isCancelled = false;
-    void records.recoveries.load(id).then(record => {
+    void records.recoveries.loadRecord(id).then(record => {
       if (isCancelled) {
         return;
       }

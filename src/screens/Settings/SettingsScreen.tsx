@@ -51,7 +51,7 @@ export function SettingsScreen(): ReactNode {
           The timer lives on your devices. A relay passes messages along and
           stores nothing.
         </Typography>
-        <Typography tone="mutedInk">
+        <Typography tone="mutedForeground">
           Nothing is stored on a server. There are no accounts and no analytics.
           Your display name and a random device id go only to the people in your
           session.

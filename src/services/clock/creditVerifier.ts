@@ -54,7 +54,7 @@ export class CreditVerifier {
 
   /** Offline there is nothing to check against, so the clock counts as verified. */
   isVerified(): boolean {
-    this.clock.read();
+    this.clock.readTime();
     return !this.isLive || this.clock.unsettledCreditMs === 0;
   }
 

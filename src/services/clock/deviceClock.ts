@@ -50,16 +50,16 @@ export class DeviceClock {
     this.originMs = this.lastWallOriginMs + skewMs;
     this.wasInBackground = !services.visibility.isForeground();
     this.unsubscribeVisibility = services.visibility.onChange(() =>
-      this.read(),
+      this.readTime(),
     );
     this.pollTimer = new RestartableTimer(services.scheduler, () => {
       this.pollTimer.start(POLL_INTERVAL_MS);
-      this.read();
+      this.readTime();
     });
     this.pollTimer.start(POLL_INTERVAL_MS);
   }
 
-  read(): ClockReading {
+  readTime(): ClockReading {
     const reading = this.readBothClocks();
     const wallOriginMs = reading.wallMs - reading.monotonicMs;
     const gainMs = wallOriginMs - this.lastWallOriginMs;
@@ -89,7 +89,7 @@ export class DeviceClock {
   }
 
   getNowMs(): number {
-    return this.read().deviceMs;
+    return this.readTime().deviceMs;
   }
 
   /** Valid for instants since the last sleep. */

@@ -27,7 +27,7 @@ export class HostClock {
     private readonly deviceClock: DeviceClock,
     private estimate: OffsetEstimate,
   ) {
-    this.residualMonotonicMs = deviceClock.read().monotonicMs;
+    this.residualMonotonicMs = deviceClock.readTime().monotonicMs;
   }
 
   getNowMs(): number {
@@ -50,7 +50,7 @@ export class HostClock {
 
   /** Timestamps use `estimate` at once; the display eases toward it unless the change is large. */
   setEstimate(estimate: OffsetEstimate): void {
-    const { deviceMs, monotonicMs } = this.deviceClock.read();
+    const { deviceMs, monotonicMs } = this.deviceClock.readTime();
     const displayedMs =
       this.convertDeviceMs(deviceMs) + this.getResidualMs(monotonicMs);
     const residualMs =
@@ -62,7 +62,7 @@ export class HostClock {
   }
 
   createTimeBase(): Omit<TimeBase, 'limitHostMs' | 'countsSleep'> {
-    const { deviceMs, monotonicMs, wallMs } = this.deviceClock.read();
+    const { deviceMs, monotonicMs, wallMs } = this.deviceClock.readTime();
     return {
       monotonicMs,
       wallMs,

@@ -77,7 +77,7 @@ export class SessionController {
 
   shareSession(): void {
     if (this.session instanceof HostSession) {
-      this.session.share();
+      this.session.shareCode();
     }
   }
 

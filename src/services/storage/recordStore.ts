@@ -31,7 +31,7 @@ export class RecordStore<Data> {
   }
 
   /** Null when the record is missing or unreadable. */
-  async load(id: string): Promise<Data | null> {
+  async loadRecord(id: string): Promise<Data | null> {
     const key = this.keyPrefix + id;
     let text: string | null;
     try {
@@ -52,7 +52,7 @@ export class RecordStore<Data> {
     return envelope.data;
   }
 
-  async loadAll(): Promise<Data[]> {
+  async loadAllRecords(): Promise<Data[]> {
     const keys = await this.storage.getAllKeys().catch(() => {
       this.reportProblem({ kind: 'failed' });
       return [];
@@ -60,11 +60,11 @@ export class RecordStore<Data> {
     const ids = keys
       .filter(key => key.startsWith(this.keyPrefix))
       .map(key => key.slice(this.keyPrefix.length));
-    const records = await Promise.all(ids.map(id => this.load(id)));
+    const records = await Promise.all(ids.map(id => this.loadRecord(id)));
     return records.filter(record => record !== null);
   }
 
-  async save(id: string, data: Data): Promise<void> {
+  async saveRecord(id: string, data: Data): Promise<void> {
     if (this.unreadableIds.has(id)) {
       this.reportProblem({ kind: 'failed' });
       return;
@@ -77,7 +77,7 @@ export class RecordStore<Data> {
       .catch(() => this.reportProblem({ kind: 'failed' }));
   }
 
-  async remove(id: string): Promise<void> {
+  async removeRecord(id: string): Promise<void> {
     await this.storage
       .removeItem(this.keyPrefix + id)
       .catch(() => this.reportProblem({ kind: 'failed' }));

@@ -25,11 +25,11 @@ export async function loadSettings(
   store: RecordStore<Settings>,
   identity: DeviceIdentity,
 ): Promise<Settings> {
-  const storedSettings = await store.load(SETTINGS_RECORD_ID);
+  const storedSettings = await store.loadRecord(SETTINGS_RECORD_ID);
   if (storedSettings) {
     return storedSettings;
   }
   const settings = await createDefaultSettings(identity);
-  await store.save(SETTINGS_RECORD_ID, settings);
+  await store.saveRecord(SETTINGS_RECORD_ID, settings);
   return settings;
 }

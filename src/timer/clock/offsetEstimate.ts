@@ -131,7 +131,7 @@ export function estimateOffset(
   }
   const [guestSamples, hostSamples] = splitIntoLinks(samples, nowDeviceMs);
   const guestLink = constrainToRange(fitLinkOffset(guestSamples), guestSamples);
-  // A crowd's pings queue on the host's link, so the host's own estimate is the better one.
+  // Many guests' pings queue on the host's link, so the host's own estimate is the better one.
   const hostLink = constrainToRange(
     samples[samples.length - 1]?.hostLink ?? fitLinkOffset(hostSamples),
     hostSamples,

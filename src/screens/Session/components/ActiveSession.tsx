@@ -7,7 +7,7 @@ import { useTimeInTitle } from '../../../hooks/useTimeInTitle';
 import { useTimerReadout } from '../../../hooks/useTimerReadout';
 import type { SessionSnapshot } from '../../../types/session';
 import { StandardView } from './StandardView';
-import { WallView } from './wall/WallView';
+import { FullScreenView } from './fullScreen/FullScreenView';
 
 /** Runs what both views need, and shows one of them. */
 export function ActiveSession({
@@ -31,7 +31,7 @@ export function ActiveSession({
   return (
     <View inert={!isFocused} style={StyleSheet.absoluteFill}>
       {isFullScreen ? (
-        <WallView
+        <FullScreenView
           snapshot={snapshot}
           readout={readout}
           onExit={() => setIsFullScreen(false)}

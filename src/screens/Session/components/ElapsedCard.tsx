@@ -32,7 +32,9 @@ export function ElapsedCard({
     >
       <Typography
         variant="overline"
-        tone={readout.status === 'running' ? 'accentInk' : 'mutedInk'}
+        tone={
+          readout.status === 'running' ? 'accentForeground' : 'mutedForeground'
+        }
       >
         {STATUS_LABELS[readout.status]}
       </Typography>
@@ -40,10 +42,10 @@ export function ElapsedCard({
         readout={readout}
         maxWidth={width * 0.88}
         maxFontSize={isExpanded ? height * 0.5 : MAX_STACKED_FONT_SIZE}
-        color={palette.ink}
+        color={palette.foreground}
       />
       {isDesktopWindow && hasControlRights(snapshot) && (
-        <Typography variant="caption" tone="mutedInk">
+        <Typography variant="caption" tone="mutedForeground">
           Space starts and pauses. L records a lap.
         </Typography>
       )}

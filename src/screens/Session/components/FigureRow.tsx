@@ -14,7 +14,7 @@ export function FigureRow({
     <View style={styles.row}>
       {Object.entries(figures).map(([caption, value]) => (
         <View key={caption} style={styles.figure}>
-          <Typography variant="caption" tone="mutedInk">
+          <Typography variant="caption" tone="mutedForeground">
             {caption}
           </Typography>
           {typeof value === 'string' ? (

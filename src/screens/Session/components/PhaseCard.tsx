@@ -26,7 +26,7 @@ export function PhaseCard({ readout }: SessionViewProps): ReactNode {
   });
   const { height: windowHeight } = useWindowDimensions();
   const { setup, phase, status } = readout;
-  const { fill, ink } = getPhaseColors(phase);
+  const { fill, foreground } = getPhaseColors(phase);
   const ringSize = Math.max(0, Math.min(width, height) - 2 * RING_PADDING);
   const exerciseSize = Math.min(width * 0.08, windowHeight * 0.055);
   const caption = [
@@ -38,13 +38,13 @@ export function PhaseCard({ readout }: SessionViewProps): ReactNode {
     <View style={[styles.card, { backgroundColor: fill }]}>
       <View onLayout={handleLayout} style={styles.ringArea}>
         <View style={styles.layer}>
-          <ProgressRing readout={readout} size={ringSize} color={ink} />
+          <ProgressRing readout={readout} size={ringSize} color={foreground} />
         </View>
         <View style={styles.layer}>
           <DisplayText
             testID={phase?.kind === 'countdown' ? undefined : 'phase'}
             size={ringSize * 0.09}
-            color={ink}
+            color={foreground}
           >
             {describePhase(setup.config, phase)}
           </DisplayText>
@@ -52,15 +52,19 @@ export function PhaseCard({ readout }: SessionViewProps): ReactNode {
             readout={readout}
             maxWidth={ringSize * 0.76}
             maxFontSize={ringSize}
-            color={ink}
+            color={foreground}
           />
-          <DisplayText size={ringSize * 0.07} color={ink}>
+          <DisplayText size={ringSize * 0.07} color={foreground}>
             {joinDetails(caption)}
           </DisplayText>
         </View>
       </View>
       {phase && setup.config.exercises && (
-        <DisplayText size={exerciseSize} color={ink} style={styles.exercise}>
+        <DisplayText
+          size={exerciseSize}
+          color={foreground}
+          style={styles.exercise}
+        >
           {getExerciseName(setup.config, phase)}
         </DisplayText>
       )}

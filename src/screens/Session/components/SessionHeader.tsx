@@ -52,7 +52,7 @@ export function SessionHeader({
             {state.title ?? MODE_LABELS[state.mode]}
           </Typography>
           {state.title !== null && (
-            <Typography variant="caption" tone="mutedInk">
+            <Typography variant="caption" tone="mutedForeground">
               {MODE_LABELS[state.mode]}
             </Typography>
           )}

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Glyph } from '../../../components/Glyph';
+import { MemoizedIcon } from '../../../components/MemoizedIcon';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
 import { usePalette } from '../../../hooks/usePalette';
@@ -15,7 +15,7 @@ export function SideButton({
   const palette = usePalette();
   return (
     <Touchable aria-label={label} {...touchableProps} style={styles.button}>
-      <Glyph icon={Icon} size={20} color={palette.ink} />
+      <MemoizedIcon icon={Icon} size={20} color={palette.foreground} />
       <Typography variant="label">{label}</Typography>
     </Touchable>
   );

@@ -2,7 +2,7 @@ import UsersIcon from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Role } from '../../../../protocol/clientMessages';
-import { Glyph } from '../../../components/Glyph';
+import { MemoizedIcon } from '../../../components/MemoizedIcon';
 import { showToast } from '../../../components/ToastHost';
 import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
@@ -12,12 +12,12 @@ import type { SessionSnapshot } from '../../../types/session';
 import { formatCount } from '../../../utils/descriptions';
 import { useStyles } from './StatusPills.styles';
 
-const OFFLINE_BADGE = { label: 'Offline', tone: 'mutedInk' } as const;
+const OFFLINE_BADGE = { label: 'Offline', tone: 'mutedForeground' } as const;
 const CONNECTION_BADGES = {
   connecting: OFFLINE_BADGE,
   offline: OFFLINE_BADGE,
-  live: { label: 'Live', tone: 'successInk' },
-  reconnecting: { label: 'Reconnecting', tone: 'warningInk' },
+  live: { label: 'Live', tone: 'successForeground' },
+  reconnecting: { label: 'Reconnecting', tone: 'warningForeground' },
 } as const;
 
 function describeSync(role: Role, boundMs: number | null): string {
@@ -59,7 +59,7 @@ export function StatusPills({
             {label}
           </Typography>
           {isSyncing && (
-            <Typography variant="caption" tone="mutedInk">
+            <Typography variant="caption" tone="mutedForeground">
               Syncing
             </Typography>
           )}
@@ -71,7 +71,11 @@ export function StatusPills({
         aria-label={formatCount(participantCount, 'participant')}
         style={styles.pill}
       >
-        <Glyph icon={UsersIcon} size={15} color={palette.mutedInk} />
+        <MemoizedIcon
+          icon={UsersIcon}
+          size={15}
+          color={palette.mutedForeground}
+        />
         <Typography testID="participants" variant="label">
           {participantCount}
         </Typography>

@@ -15,6 +15,6 @@ export const useStyles = defineStyles(palette => ({
     bottom: 0,
     right: -3,
     width: 3,
-    backgroundColor: palette.ink,
+    backgroundColor: palette.foreground,
   },
 }));

@@ -52,7 +52,11 @@ export function TimerControls({
   return (
     <View style={styles.controls}>
       {!hasControlRights(snapshot) && (
-        <Typography variant="caption" tone="mutedInk" style={styles.note}>
+        <Typography
+          variant="caption"
+          tone="mutedForeground"
+          style={styles.note}
+        >
           Host controls this timer
         </Typography>
       )}

@@ -23,7 +23,7 @@ export function TotalLeft({ readout }: { readout: TimerReadout }): ReactNode {
       readout={readout}
       formatText={formatText}
       fontSize={15 * fontScale}
-      color={palette.ink}
+      color={palette.foreground}
     />
   );
 }

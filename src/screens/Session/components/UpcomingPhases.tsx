@@ -35,7 +35,11 @@ export function UpcomingPhases({
               },
             ]}
           >
-            <Typography variant="caption" tone="mutedInk" style={styles.order}>
+            <Typography
+              variant="caption"
+              tone="mutedForeground"
+              style={styles.order}
+            >
               {index === 0 ? 'Next' : 'Then'}
             </Typography>
             <Typography variant="strong" style={styles.name}>

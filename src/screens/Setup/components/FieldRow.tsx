@@ -24,7 +24,7 @@ export function FieldRow({
         <View style={styles.label}>
           <Typography variant="strong">{label}</Typography>
           {hint !== undefined && (
-            <Typography variant="caption" tone="mutedInk">
+            <Typography variant="caption" tone="mutedForeground">
               {hint}
             </Typography>
           )}

@@ -57,7 +57,7 @@ export function ModeFields(): ReactNode {
 function RestField(): ReactNode {
   return useWatch<SetupValues, 'noRest'>({ name: 'noRest' }) ? (
     <FieldRow label="Rest" hint="Switched off under More options">
-      <Typography tone="mutedInk">None</Typography>
+      <Typography tone="mutedForeground">None</Typography>
     </FieldRow>
   ) : (
     <DurationField name="restMs" label="Rest" />

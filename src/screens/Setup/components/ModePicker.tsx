@@ -37,7 +37,7 @@ export function ModePicker(): ReactNode {
           />
         ))}
       </View>
-      <Typography variant="caption" tone="mutedInk">
+      <Typography variant="caption" tone="mutedForeground">
         {MODE_HINTS[field.value]}
       </Typography>
     </View>

@@ -25,7 +25,7 @@ export function NumberBox({ unit, ...inputProps }: NumberBoxProps): ReactNode {
       <Typography
         aria-hidden
         variant="caption"
-        tone="mutedInk"
+        tone="mutedForeground"
         style={styles.unit}
       >
         {unit}

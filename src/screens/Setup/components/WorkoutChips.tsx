@@ -37,7 +37,7 @@ export function WorkoutChips(): ReactNode {
           onPress={() => fillWorkout(config)}
           style={styles.chip}
         >
-          <Typography variant="label" tone="accentInk">
+          <Typography variant="label" tone="accentForeground">
             {label}
           </Typography>
         </Touchable>

@@ -27,7 +27,7 @@ export function WorkoutPreview(): ReactNode {
         {config ? (
           <WorkoutTimeline hasLegend config={config} />
         ) : (
-          <Typography variant="caption" tone="mutedInk">
+          <Typography variant="caption" tone="mutedForeground">
             The timeline appears once every field is valid.
           </Typography>
         )}

@@ -53,7 +53,7 @@ export function Invitation({
             selectable
             testID="share-link"
             variant="caption"
-            tone="mutedInk"
+            tone="mutedForeground"
             style={styles.link}
           >
             {link}

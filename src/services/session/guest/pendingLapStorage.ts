@@ -14,7 +14,7 @@ export function savePendingLap(
   hostTag: string,
 ): void {
   const { eventId, runId, sentAtHostMs } = event;
-  void records.pendingLaps.save(eventId, {
+  void records.pendingLaps.saveRecord(eventId, {
     eventId,
     runId,
     sentAtHostMs,
@@ -29,7 +29,7 @@ export function deletePendingLap(
   { event }: PendingControl,
 ): void {
   if (event.type === 'lap') {
-    void records.pendingLaps.remove(event.eventId);
+    void records.pendingLaps.removeRecord(event.eventId);
   }
 }
 
@@ -41,7 +41,7 @@ export async function loadPendingLaps(
 ): Promise<PendingControl[]> {
   const { records, timeSource, profile, listener } = context;
   const controls: PendingControl[] = [];
-  for (const record of await records.pendingLaps.loadAll()) {
+  for (const record of await records.pendingLaps.loadAllRecords()) {
     const { eventId, runId, sentAtHostMs } = record;
     if (record.hostTag === hostTag) {
       const event = {
@@ -54,7 +54,7 @@ export async function loadPendingLaps(
       timeSource.readWallMs() - record.savedAtWallMs >
       LAP_TIMEOUT_MS
     ) {
-      void records.pendingLaps.remove(eventId);
+      void records.pendingLaps.removeRecord(eventId);
       listener.onControlFailure({ action: 'lap', reason: 'unconfirmed' });
     }
   }

@@ -60,7 +60,7 @@ export class CodeClaim {
 
   private handleMessage(message: RelayMessage): void {
     if (message.type === 'presence') {
-      this.enterRoom(message.acceptsNewcomers ? 'shared' : 'contested');
+      this.enterRoom(message.acceptsNewGuests ? 'shared' : 'contested');
     } else if (message.type === 'error' && message.reason === 'code-taken') {
       if (this.isClaimed) {
         this.enterRoom('contested');

@@ -99,7 +99,7 @@ export class HostSession implements Session {
     this.commitRun(this.run);
   }
 
-  share(): void {
+  shareCode(): void {
     if (!this.link.isClosed) {
       this.claim.start();
       this.publishSnapshot();
@@ -153,7 +153,7 @@ export class HostSession implements Session {
     // A replaced tab is already closed, and the record belongs to its successor.
     if (!this.link.isClosed) {
       this.close();
-      void this.context.records.recoveries.remove(this.record.id);
+      void this.context.records.recoveries.removeRecord(this.record.id);
     }
   }
 
@@ -221,8 +221,8 @@ export class HostSession implements Session {
   }
 
   private saveRecord(): void {
-    const { deviceMs, wallMs } = this.link.clock.read();
-    this.lastSave = this.context.records.recoveries.save(this.record.id, {
+    const { deviceMs, wallMs } = this.link.clock.readTime();
+    this.lastSave = this.context.records.recoveries.saveRecord(this.record.id, {
       ...this.record,
       run: this.run,
       appliedEventIds: this.appliedEventIds,
@@ -254,7 +254,7 @@ export class HostSession implements Session {
 
   /** Detects a resume in another tab, which the relay cannot report for an unshared session. */
   private async checkForTakeover(): Promise<void> {
-    const storedRecord = await this.context.records.recoveries.load(
+    const storedRecord = await this.context.records.recoveries.loadRecord(
       this.record.id,
     );
     if (

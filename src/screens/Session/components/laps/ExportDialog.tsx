@@ -53,7 +53,7 @@ export function ExportDialog({
       dismissLabel="Close"
       onDismiss={onClose}
     >
-      <Typography tone="mutedInk">
+      <Typography tone="mutedForeground">
         Text suits a message. CSV opens in a spreadsheet and includes
         milliseconds.
       </Typography>

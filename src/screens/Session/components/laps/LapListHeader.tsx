@@ -48,7 +48,7 @@ export function LapListHeader({
       readout={readout}
       formatText={formatRunningLap}
       fontSize={fontSize}
-      color={palette.accentInk}
+      color={palette.accentForeground}
       textAlign="right"
     />
   );
@@ -75,14 +75,14 @@ export function LapListHeader({
       <View style={styles.columnNames}>
         <LapColumns
           variant="caption"
-          tone="mutedInk"
+          tone="mutedForeground"
           cells={['#', 'Lap time', 'Total', 'From best']}
         />
       </View>
       <View style={styles.runningLap}>
         <LapColumns
           variant="label"
-          tone="accentInk"
+          tone="accentForeground"
           cells={[String(laps.length + 1), runningLap, '', 'Current']}
         />
       </View>

@@ -20,8 +20,8 @@ interface LapRowProps {
 }
 
 const RANK_MARKS = {
-  fastest: { label: 'Fastest', tone: 'successInk', icon: ZapIcon },
-  slowest: { label: 'Slowest', tone: 'dangerInk', icon: TurtleIcon },
+  fastest: { label: 'Fastest', tone: 'successForeground', icon: ZapIcon },
+  slowest: { label: 'Slowest', tone: 'dangerForeground', icon: TurtleIcon },
 } as const;
 
 function LapRowContent({
@@ -41,7 +41,7 @@ function LapRowContent({
     <View accessible testID="lap-row" style={styles.row}>
       <LapColumns
         variant="label"
-        tone={isUnconfirmed ? 'mutedInk' : mark?.tone}
+        tone={isUnconfirmed ? 'mutedForeground' : mark?.tone}
         cells={[
           String(lapNumber),
           formatElapsed(lapMs),
@@ -53,7 +53,7 @@ function LapRowContent({
         <View style={styles.notes}>
           <Typography
             variant="caption"
-            tone="mutedInk"
+            tone="mutedForeground"
             numberOfLines={1}
             style={styles.note}
           >

@@ -11,9 +11,9 @@ import type { SessionSnapshot } from '../../../../types/session';
 import { createJoinLink } from '../../../../utils/joinLink';
 import { DisplayText } from '../DisplayText';
 import { FadingView } from './FadingView';
-import { useStyles } from './WallInvitation.styles';
+import { useStyles } from './FullScreenInvitation.styles';
 
-interface WallInvitationProps {
+interface FullScreenInvitationProps {
   snapshot: SessionSnapshot;
   unit: number;
   color: string;
@@ -22,12 +22,12 @@ interface WallInvitationProps {
 
 const MIN_QR_SIZE = 80;
 
-export function WallInvitation({
+export function FullScreenInvitation({
   snapshot,
   unit,
   color,
   areControlsVisible,
-}: WallInvitationProps): ReactNode {
+}: FullScreenInvitationProps): ReactNode {
   const styles = useStyles();
   const { controller } = useRuntime();
   const [isHidden, setIsHidden] = useState(false);

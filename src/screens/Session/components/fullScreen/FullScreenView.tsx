@@ -15,13 +15,13 @@ import { TimerControls } from '../TimerControls';
 import { FadingView } from './FadingView';
 import { useFullScreen } from './useFullScreen';
 import { useIdleFade } from './useIdleFade';
-import { WallHeading } from './WallHeading';
-import { WallInvitation } from './WallInvitation';
-import { WallOutlook } from './WallOutlook';
-import { useStyles } from './WallView.styles';
+import { FullScreenHeading } from './FullScreenHeading';
+import { FullScreenInvitation } from './FullScreenInvitation';
+import { FullScreenSummary } from './FullScreenSummary';
+import { useStyles } from './FullScreenView.styles';
 
 /** The full-screen view. Its text scales with `unit`, a hundredth of the shorter side. */
-export function WallView({
+export function FullScreenView({
   snapshot,
   readout,
   onExit,
@@ -35,7 +35,9 @@ export function WallView({
   const [areControlsVisible, handleTouchEnd] = useIdleFade();
   useFullScreen(onExit);
   const isCountUp = isCountUpMode(snapshot.state.mode);
-  const { fill, ink } = isCountUp ? ACCENT_PAIR : getPhaseColors(readout.phase);
+  const { fill, foreground } = isCountUp
+    ? ACCENT_PAIR
+    : getPhaseColors(readout.phase);
   const unit = Math.min(width, height) / 100;
   const isLandscape = width > height;
 
@@ -56,11 +58,11 @@ export function WallView({
       <StatusBar hidden />
       <View style={[styles.fill, { padding: 4 * unit, gap: unit }]}>
         <View style={[styles.header, !isLandscape && styles.stackedHeader]}>
-          <WallHeading
+          <FullScreenHeading
             snapshot={snapshot}
             readout={readout}
             unit={unit}
-            color={ink}
+            color={foreground}
           />
           <FadingView isVisible={areControlsVisible} style={styles.toolbar}>
             {!isCountUp && <AlertToggles />}
@@ -78,25 +80,25 @@ export function WallView({
               readout={readout}
               maxWidth={timeArea.width}
               maxFontSize={timeArea.height}
-              color={ink}
+              color={foreground}
             />
           </View>
         </View>
         <View style={styles.footer}>
           <View style={styles.fill}>
-            <WallOutlook
+            <FullScreenSummary
               snapshot={snapshot}
               readout={readout}
               unit={unit}
-              color={ink}
+              color={foreground}
             />
           </View>
           {isLandscape && controls}
           <View style={[styles.corner, isLandscape && styles.fill]}>
-            <WallInvitation
+            <FullScreenInvitation
               snapshot={snapshot}
               unit={unit}
-              color={ink}
+              color={foreground}
               areControlsVisible={areControlsVisible}
             />
           </View>

@@ -1,7 +1,7 @@
 import type { LucideIcon, LucideProps } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 
-function GlyphContent({
+function IconContent({
   icon: Icon,
   ...iconProps
 }: LucideProps & { icon: LucideIcon }): ReactNode {
@@ -9,4 +9,4 @@ function GlyphContent({
 }
 
 /** An icon that does not rebuild its SVG each time its button renders. */
-export const Glyph = memo(GlyphContent);
+export const MemoizedIcon = memo(IconContent);

@@ -10,19 +10,19 @@ import {
 } from '../../../../utils/descriptions';
 import type { SessionViewProps } from '../../sessionViewProps';
 import { DisplayText } from '../DisplayText';
-import { useStyles } from './WallHeading.styles';
+import { useStyles } from './FullScreenHeading.styles';
 
-export interface WallTextProps extends SessionViewProps {
+export interface FullScreenTextProps extends SessionViewProps {
   unit: number;
   color: string;
 }
 
-export function WallHeading({
+export function FullScreenHeading({
   snapshot: { state },
   readout,
   unit,
   color,
-}: WallTextProps): ReactNode {
+}: FullScreenTextProps): ReactNode {
   const styles = useStyles();
   const { setup, phase, status } = readout;
   const hasPhaseName = isMultiPhaseMode(setup.mode) || status === 'finished';

@@ -12,10 +12,10 @@ import {
 } from '../../../../utils/descriptions';
 import type { SessionViewProps } from '../../sessionViewProps';
 import { DisplayText } from '../DisplayText';
-import type { WallTextProps } from './WallHeading';
+import type { FullScreenTextProps } from './FullScreenHeading';
 
 /** A caption and its value: the next phase, the last lap or the finished workout. */
-function getOutlook({
+function getSummary({
   snapshot: { state },
   readout: { setup, phase },
 }: SessionViewProps): [string, string] | null {
@@ -34,12 +34,12 @@ function getOutlook({
       ];
 }
 
-export function WallOutlook({
+export function FullScreenSummary({
   unit,
   color,
   ...viewProps
-}: WallTextProps): ReactNode {
-  const [caption, value] = getOutlook(viewProps) ?? [];
+}: FullScreenTextProps): ReactNode {
+  const [caption, value] = getSummary(viewProps) ?? [];
   return (
     <>
       <DisplayText size={4 * unit} color={color}>
