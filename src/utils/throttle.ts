@@ -1,31 +1,33 @@
-import type { Scheduler } from '../types/time';
+import type { Services } from '../types/services';
 import { RestartableTimer } from './restartableTimer';
 
 /** Runs a task at once, then merges further requests until its cooldown has passed. */
 export class Throttle {
-  private readonly cooldownTimer: RestartableTimer;
-  private isRequested = false;
+  private readonly trailingTimer: RestartableTimer;
+  private cooldownEndMs = -Infinity;
 
   /** `task` returns the cooldown in milliseconds. */
   constructor(
-    scheduler: Scheduler,
+    private readonly services: Pick<Services, 'scheduler' | 'timeSource'>,
     private readonly task: () => number,
   ) {
-    this.cooldownTimer = new RestartableTimer(scheduler, () => {
-      if (this.isRequested) {
-        this.requestRun();
-      }
-    });
+    this.trailingTimer = new RestartableTimer(services.scheduler, () =>
+      this.requestRun(),
+    );
   }
 
+  /** The cooldown is read from the clock, because Android stops timers under the share dialog. */
   requestRun(): void {
-    this.isRequested = this.cooldownTimer.isPending;
-    if (!this.isRequested) {
-      this.cooldownTimer.start(this.task());
+    const nowMs = this.services.timeSource.readMonotonicMs();
+    if (nowMs >= this.cooldownEndMs) {
+      this.trailingTimer.stop();
+      this.cooldownEndMs = nowMs + this.task();
+    } else if (!this.trailingTimer.isPending) {
+      this.trailingTimer.start(this.cooldownEndMs - nowMs);
     }
   }
 
   stop(): void {
-    this.cooldownTimer.stop();
+    this.trailingTimer.stop();
   }
 }

@@ -246,3 +246,17 @@ describe('a guest that taps while its link is down', () => {
     expect(host.state.status).toBe('running');
   });
 });
+
+test('a guest that taps 200 times in 2 s causes at most 20 broadcasts a second', async () => {
+  const { simulation, host, guest } = await startPair(STOPWATCH);
+  await simulation.advanceTime(100);
+  const initialCount = host.platform.link.countSentMessages('state');
+  for (let tapIndex = 0; tapIndex < 200; tapIndex++) {
+    guest.tapControl('lap');
+    await simulation.advanceTime(10);
+  }
+  expect(host.state.laps.length).toBeGreaterThan(100);
+  expect(
+    host.platform.link.countSentMessages('state') - initialCount,
+  ).toBeLessThanOrEqual(40);
+});

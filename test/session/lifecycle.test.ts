@@ -267,3 +267,21 @@ describe('after a relay restart in which a conflicting host claims the code firs
     expect(host.snapshot.shareStatus).toBe('shared');
   });
 });
+
+test('a host notices a silently dead link within 15 s', async () => {
+  const { simulation, host } = await startPair(STOPWATCH);
+  host.platform.link.shouldDropFrame = () => true;
+  await simulation.advanceTime(15_000);
+  expect(host.snapshot.connection).not.toBe('live');
+});
+
+test("guests join one after another while the host's timers are stopped", async () => {
+  const { simulation, host } = await startPair(STOPWATCH);
+  // Android stops JavaScript timers, but not socket messages, under the share dialog.
+  jest.spyOn(host.platform.clock, 'setTimer').mockReturnValue(() => {});
+  await simulation.createGuest(host);
+  await simulation.advanceTime(1000);
+  const secondGuest = simulation.startGuest(host);
+  await simulation.advanceTime(1000);
+  expect(secondGuest.activity.snapshot).not.toBeNull();
+});

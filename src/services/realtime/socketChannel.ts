@@ -84,7 +84,13 @@ export class SocketChannel implements RealtimeChannel {
     }
     this.socket.send(JSON.stringify(message));
     if (message.type === 'heartbeat') {
-      this.startWatchdog(HEARTBEAT_REPLY_TIMEOUT_MS);
+      // A reply is due, which can only bring the deadline forward.
+      this.startWatchdog(
+        Math.min(
+          HEARTBEAT_REPLY_TIMEOUT_MS,
+          this.silenceDeadlineMs - this.getNowMs(),
+        ),
+      );
     }
   }
 

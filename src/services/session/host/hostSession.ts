@@ -56,7 +56,7 @@ export class HostSession implements Session {
     );
     const { channel, clock, verifier } = this.link;
     this.hostClock = new HostClock(clock, ZERO_OFFSET);
-    this.sender = new StateSender(channel, scheduler, () => this.run.state);
+    this.sender = new StateSender(channel, context, () => this.run.state);
     this.pingResponder = new PingResponder(
       context,
       this.link,

@@ -1,8 +1,8 @@
 import { MAX_STATE_RECIPIENT_COUNT } from '../../../../protocol/limits';
 import type { SessionState } from '../../../../protocol/sessionState';
 import type { RealtimeChannel } from '../../../types/realtime';
-import type { Scheduler } from '../../../types/time';
 import { Throttle } from '../../../utils/throttle';
+import type { SessionContext } from '../sessionContext';
 
 const MIN_COOLDOWN_MS = 50;
 const MAX_COOLDOWN_MS = 2000;
@@ -19,12 +19,12 @@ export class StateSender {
 
   constructor(
     private readonly channel: RealtimeChannel,
-    scheduler: Scheduler,
+    context: SessionContext,
     private readonly getState: () => SessionState,
   ) {
     // Separate throttles, so that a stream of joiners never delays a Start.
-    this.broadcastThrottle = new Throttle(scheduler, () => this.sendState());
-    this.replyThrottle = new Throttle(scheduler, () => this.sendReplies());
+    this.broadcastThrottle = new Throttle(context, () => this.sendState());
+    this.replyThrottle = new Throttle(context, () => this.sendReplies());
     channel.onMessage(message => {
       if (message.type === 'presence') {
         this.guestCount = message.count - 1;
