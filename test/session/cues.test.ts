@@ -143,6 +143,16 @@ test('resuming inside a phase does not cue it again', async () => {
   expect(listSounds(guest)).toEqual(['work@0']);
 });
 
+test('a guest that joins while paused just after a boundary does not cue it on Start', async () => {
+  const { simulation, host, listSounds } = await startListening(TABATA);
+  await simulation.advanceTime(20_500);
+  host.tapControl('pause');
+  const guest = await simulation.createGuest(host);
+  host.tapControl('start');
+  await simulation.advanceTime(3000);
+  expect(listSounds(guest)).toEqual([]);
+});
+
 test('joining a Tabata at 95 s first shows Work 4/8 with 00:15', async () => {
   const { simulation, host } = await startPair(TABATA);
   await simulation.advanceTime(95_000);

@@ -59,8 +59,10 @@ export class CueScheduler {
       this.handledCueTimes.clear();
       // After a join, a resume or a refused reset, the cues that are already due stay silent.
       const isNewRun = previousRunId !== undefined && runId > previousRunId;
-      const positionMs = this.getPositionMs(snapshot);
-      if (!isNewRun && positionMs !== null) {
+      if (!isNewRun) {
+        // A stopped timer keeps the cue at its current time for the next Start.
+        const positionMs =
+          this.getPositionMs(snapshot) ?? snapshot.state.accumulatedMs - 1;
         this.takeOverdueCues(snapshot, positionMs);
       }
     }
