@@ -14,7 +14,8 @@ import type { ServerSettings } from './settings';
 import { SocketConnection } from './socketConnection';
 
 const CLOSE_GOING_AWAY = 1001;
-const SHUTDOWN_TIMEOUT_MS = 1000;
+/** A peer that does not answer a close frame is terminated after this time. */
+const CLOSE_TIMEOUT_MS = 1000;
 /** 132 bits in base64url. */
 const HOST_TAG_LENGTH = 22;
 
@@ -57,11 +58,14 @@ export function createSocketServer(settings: ServerSettings): SocketServer {
   );
   const resolveAddress = createAddressResolver(settings.TRUSTED_PROXIES);
   const socketCounter = new SocketCounter(settings.MAX_SOCKETS_PER_ADDRESS);
-  const server = new WebSocketServer({
+  const serverOptions = {
     noServer: true,
+    clientTracking: false,
+    closeTimeout: CLOSE_TIMEOUT_MS,
     path: RELAY_PATH,
     maxPayload: MAX_HOST_FRAME_BYTES,
-  });
+  };
+  const server = new WebSocketServer(serverOptions);
 
   const connections = new Map<WebSocket, SocketConnection>();
   const heartbeats = new HeartbeatSchedule();
@@ -120,11 +124,9 @@ export function createSocketServer(settings: ServerSettings): SocketServer {
     close() {
       server.close();
       heartbeats.stop();
-      server.clients.forEach(socket => socket.close(CLOSE_GOING_AWAY));
-      setTimeout(
-        () => server.clients.forEach(socket => socket.terminate()),
-        SHUTDOWN_TIMEOUT_MS,
-      ).unref();
+      for (const socket of connections.keys()) {
+        socket.close(CLOSE_GOING_AWAY);
+      }
     },
   };
 }
