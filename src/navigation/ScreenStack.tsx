@@ -46,16 +46,17 @@ export function ScreenStack(): ReactNode {
   );
 
   const [isReady, setIsReady] = useState(false);
-  const isJoining = useAppSelector(
-    ({ session }) => session.joinAttempt?.status === 'joining',
+  const hasSession = useAppSelector(
+    ({ session }) =>
+      session.joinAttempt?.status === 'joining' || session.snapshot !== null,
   );
 
   useEffect(() => {
-    // A join by link gets the network first.
-    if (isReady && !isJoining) {
+    // A session opened by its address draws its timer first, and preloads afterwards.
+    if (isReady && !hasSession) {
       preloadDeferredComponents();
     }
-  }, [isJoining, isReady]);
+  }, [hasSession, isReady]);
 
   return (
     <NavigationContainer

@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { preloadDeferredComponents } from '../../../components/deferComponent';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSettings } from '../../../hooks/useSettings';
 import { useTimeInTitle } from '../../../hooks/useTimeInTitle';
 import { useTimerReadout } from '../../../hooks/useTimerReadout';
 import type { SessionSnapshot } from '../../../types/session';
-import { StandardView } from './StandardView';
 import { FullScreenView } from './fullScreen/FullScreenView';
+import { StandardView } from './StandardView';
 
 /** Runs what both views need, and shows one of them. */
 export function ActiveSession({
@@ -23,6 +24,9 @@ export function ActiveSession({
   const shouldStayAwake = settings.keepAwake || isFullScreen;
 
   useTimeInTitle(snapshot);
+  useEffect(() => {
+    requestAnimationFrame(preloadDeferredComponents);
+  }, []);
   useEffect(
     () => (shouldStayAwake ? wakeLock.acquire() : undefined),
     [shouldStayAwake, wakeLock],
