@@ -37,9 +37,12 @@ export interface AutoplayPolicy {
   requestUnlock(): void;
 }
 
+/** Returns false when the sound has already begun, in which case it plays to its end. */
+export type CancelSound = () => boolean;
+
 export interface SoundPlayer {
-  /** Makes the cue audible in `delayMs`. Cancelling does not stop a cue that has begun. */
-  scheduleCue(kind: CueKind, delayMs: number): Cancel;
+  /** Makes the cue audible in `delayMs`. */
+  scheduleCue(kind: CueKind, delayMs: number): CancelSound;
   /** Present where sound needs a user gesture first. */
   autoplayPolicy?: AutoplayPolicy;
 }

@@ -133,6 +133,22 @@ test('Skip cancels the warnings and cues the phase that it begins', async () => 
   expect(listSounds(guest)).toEqual(['work@0', 'warning@17', 'rest@17.5']);
 });
 
+test('a sound that is already in the output buffer at a pause is not played again', async () => {
+  const { simulation, host, listSounds } = await startListening(
+    createCountdown(5000),
+  );
+  host.platform.outputLatencyMs = 200;
+  await simulation.advanceTime(4900);
+  host.tapControl('pause');
+  await simulation.advanceTime(1000);
+  host.tapControl('start');
+  await simulation.advanceTime(1000);
+  expect([listSounds(host), host.platform.vibrations]).toEqual([
+    ['finish@5'],
+    ['finish'],
+  ]);
+});
+
 test('resuming inside a phase does not cue it again', async () => {
   const { simulation, host, guest, listSounds } = await startListening(TABATA);
   for (const action of ['pause', 'start']) {

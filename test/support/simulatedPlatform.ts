@@ -19,6 +19,8 @@ export class SimulatedPlatform {
   readonly link: HubLink;
   readonly services: SessionServices;
   readonly vibrations: CueKind[] = [];
+  /** A sound this close to its time can no longer be cancelled. */
+  outputLatencyMs = 0;
   private readonly sounds = new Set<RecordedSound>();
   private readonly visibilityChanges = new Emitter<boolean>();
   private isForeground = true;
@@ -52,7 +54,8 @@ export class SimulatedPlatform {
           const sound = { kind, trueMs: timeline.getNowMs() + delayMs };
           this.sounds.add(sound);
           return () =>
-            timeline.getNowMs() < sound.trueMs && this.sounds.delete(sound);
+            timeline.getNowMs() < sound.trueMs - this.outputLatencyMs &&
+            this.sounds.delete(sound);
         },
       },
     };

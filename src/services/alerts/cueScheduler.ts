@@ -1,7 +1,7 @@
 import { getEstimatedHostMs, getSleepMs } from '../../timer/clock/timeBase';
 import { getNextCue, isBoundaryCue, type Cue } from '../../timer/cues';
 import type { Settings } from '../../types/records';
-import type { Services } from '../../types/services';
+import type { CancelSound, Services } from '../../types/services';
 import type { SessionSnapshot } from '../../types/session';
 import type { Cancel } from '../../types/time';
 import { RestartableTimer } from '../../utils/restartableTimer';
@@ -25,8 +25,8 @@ export interface CueDelegate {
 
 interface ScheduledCue extends Cue {
   dueMonotonicMs: number;
-  /** Null while the sound is off. */
-  cancelSound: Cancel | null;
+  /** Null for a cue without a sound. */
+  cancelSound: CancelSound | null;
 }
 
 /** Schedules each cue's sound ahead on the shared clock, and plays each cue at most once per run. */
@@ -35,6 +35,8 @@ export class CueScheduler {
   private readonly unsubscribeVisibility: Cancel;
   private snapshot: SessionSnapshot | null = null;
   private scheduledCue: ScheduledCue | null = null;
+  /** The `atMs` of a cue that was cancelled after its sound had begun. */
+  private uncancelledSoundAtMs: number | null = null;
   /** The `atMs` of each cue that was played or skipped in this run. */
   private readonly handledCueTimes = new Set<number>();
 
@@ -57,6 +59,7 @@ export class CueScheduler {
     if (runId !== previousRunId) {
       this.cancelScheduledCue();
       this.handledCueTimes.clear();
+      this.uncancelledSoundAtMs = null;
       // After a join, a resume or a refused reset, the cues that are already due stay silent.
       const isNewRun = previousRunId !== undefined && runId > previousRunId;
       if (!isNewRun) {
@@ -238,10 +241,13 @@ export class CueScheduler {
     );
   }
 
-  private scheduleSound({ kind }: Cue, delayMs: number): Cancel | null {
-    return this.delegate.getSettings().sound
-      ? this.services.sound.scheduleCue(kind, delayMs)
-      : null;
+  private scheduleSound(
+    { kind, atMs }: Cue,
+    delayMs: number,
+  ): CancelSound | null {
+    const isAudible =
+      this.delegate.getSettings().sound && atMs !== this.uncancelledSoundAtMs;
+    return isAudible ? this.services.sound.scheduleCue(kind, delayMs) : null;
   }
 
   private announceCue({ kind, atMs }: Cue, snapshot: SessionSnapshot): void {
@@ -252,7 +258,9 @@ export class CueScheduler {
   }
 
   private cancelScheduledCue(): void {
-    this.scheduledCue?.cancelSound?.();
+    if (this.scheduledCue?.cancelSound?.() === false) {
+      this.uncancelledSoundAtMs = this.scheduledCue.atMs;
+    }
     this.scheduledCue = null;
   }
 }

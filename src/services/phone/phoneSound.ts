@@ -31,10 +31,10 @@ export function createPhoneSound(scheduler: Scheduler): SoundPlayer {
 
       return () => {
         if (isPending) {
-          isPending = false;
           cancelTimer();
           void loadedSound.then(sound => sound.release());
         }
+        return isPending;
       };
     },
   };

@@ -1,7 +1,6 @@
 import { getSoundFileName } from '../../constants/sounds';
 import { CUE_KINDS, type CueKind } from '../../timer/cues';
-import type { SoundPlayer } from '../../types/services';
-import type { Cancel } from '../../types/time';
+import type { CancelSound, SoundPlayer } from '../../types/services';
 import { AudioOutput } from './audioOutput';
 
 const MAX_LATENESS_MS = 1000;
@@ -17,7 +16,7 @@ function startBuffer(
   context: AudioContext,
   buffer: AudioBuffer,
   delayMs: number,
-): Cancel {
+): CancelSound {
   const { currentTime, outputLatency = 0 } = context;
   const startTime = currentTime + Math.max(0, delayMs / 1000 - outputLatency);
   const source = context.createBufferSource();
@@ -25,9 +24,11 @@ function startBuffer(
   source.connect(context.destination);
   source.start(startTime);
   return () => {
-    if (context.currentTime < startTime) {
+    const isPending = context.currentTime < startTime;
+    if (isPending) {
       source.stop();
     }
+    return isPending;
   };
 }
 
@@ -62,22 +63,26 @@ export function createBrowserSound(): SoundPlayer {
       const buffer = buffers.get(kind);
       if (!buffer) {
         loadMissingBuffers();
-        return () => {};
+        return () => true;
       }
       if (context.state === 'running') {
         return startBuffer(context, buffer, delayMs);
       }
       // A suspended context would hold the cue and play it late, so the cue waits here instead.
-      let cancelCue = output.onChange(() => {
+      let cancelSound: CancelSound = () => true;
+      const stopWaiting = output.onChange(() => {
         const remainingMs = dueMs - performance.now();
         if (remainingMs < -MAX_LATENESS_MS) {
-          cancelCue();
+          stopWaiting();
         } else if (context.state === 'running') {
-          cancelCue();
-          cancelCue = startBuffer(context, buffer, remainingMs);
+          stopWaiting();
+          cancelSound = startBuffer(context, buffer, remainingMs);
         }
       });
-      return () => cancelCue();
+      return () => {
+        stopWaiting();
+        return cancelSound();
+      };
     },
   };
 }

@@ -4,7 +4,7 @@ import { defineStyles } from '../../../hooks/usePalette';
 
 export const useStyles = defineStyles(() => ({
   card: { flexGrow: 1, borderRadius: RADII.panel },
-  ringArea: { flexGrow: 1, minHeight: 200 },
+  ringArea: { flexGrow: 1, minHeight: 176 },
   layer: {
     ...StyleSheet.absoluteFillObject,
     alignItems: 'center',
