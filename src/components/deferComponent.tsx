@@ -11,7 +11,7 @@ export function deferComponent<Props extends object>(
 ): ComponentType<Props> {
   let LoadedComponent: ComponentType<Props> | null = null;
   async function loadComponent(): Promise<void> {
-    LoadedComponent = await importComponent();
+    LoadedComponent ??= await importComponent();
   }
   loaders.push(loadComponent);
 

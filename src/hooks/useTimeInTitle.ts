@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 import { MODE_LABELS } from '../constants/labels';
-import { getStatusAtElapsed } from '../timer/elapsed';
 import { isMultiPhaseMode } from '../timer/modes';
 import { getPhaseAt } from '../timer/phases';
 import { formatMainTime } from '../timer/readout';
 import type { SessionSnapshot } from '../types/session';
 import { describePhase } from '../utils/descriptions';
 import { RestartableTimer } from '../utils/restartableTimer';
-import { isSessionOver } from '../utils/sessionRules';
+import { getDisplayedStatus } from '../utils/sessionRules';
 import { readElapsedMs } from '../utils/timeSource';
 import { useRuntime } from './useRuntime';
 
@@ -28,10 +27,7 @@ export function useTimeInTitle(snapshot: SessionSnapshot): void {
         ? describePhase(state.config, getPhaseAt(state, elapsedMs))
         : (state.title ?? MODE_LABELS[state.mode]);
       appWindow?.setTitle(`${time} · ${caption}`);
-      if (
-        getStatusAtElapsed(state, elapsedMs) === 'running' &&
-        !isSessionOver(snapshot.hostStatus)
-      ) {
+      if (getDisplayedStatus(snapshot, elapsedMs) === 'running') {
         timer.start(1000 - (elapsedMs % 1000));
       }
     }

@@ -13,11 +13,10 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { TimerSetup, TimerStatus } from '../../protocol/sessionState';
-import { getStatusAtElapsed } from '../timer/elapsed';
 import { getPhaseAt, type Phase } from '../timer/phases';
 import { formatMainTime } from '../timer/readout';
 import type { SessionSnapshot } from '../types/session';
-import { isSessionOver } from '../utils/sessionRules';
+import { getDisplayedStatus } from '../utils/sessionRules';
 import { readElapsedMs } from '../utils/timeSource';
 import { useRuntime } from './useRuntime';
 
@@ -63,11 +62,7 @@ export function useTimerReadout({
   );
 
   const elapsedMs = readElapsedMs(timing, timeSource);
-  const timerStatus = getStatusAtElapsed(state, elapsedMs);
-  const status =
-    timerStatus === 'running' && isSessionOver(hostStatus)
-      ? 'paused'
-      : timerStatus;
+  const status = getDisplayedStatus({ state, hostStatus }, elapsedMs);
   const isMoving = status === 'running';
 
   const liveTiming = useSharedValue(timing);

@@ -36,7 +36,6 @@ export type JoinStatus =
 
 /** A join that has not produced a snapshot yet. It keeps retrying in every status. */
 export interface JoinAttempt {
-  code: string;
   status: JoinStatus;
 }
 

@@ -1,5 +1,6 @@
 import { MAX_LAP_COUNT } from '../../protocol/limits';
 import type { TimerStatus } from '../../protocol/sessionState';
+import { getStatusAtElapsed } from '../timer/elapsed';
 import { getTotalMs, type Phase } from '../timer/phases';
 import type {
   HostStatus,
@@ -8,8 +9,17 @@ import type {
   TimerAction,
 } from '../types/session';
 
-export function isSessionOver(hostStatus: HostStatus): boolean {
+function isSessionOver(hostStatus: HostStatus): boolean {
   return hostStatus === 'ended' || hostStatus === 'replaced';
+}
+
+/** A timer that was running when its session ended is shown as paused. */
+export function getDisplayedStatus(
+  { state, hostStatus }: Pick<SessionSnapshot, 'state' | 'hostStatus'>,
+  elapsedMs: number,
+): TimerStatus {
+  const status = getStatusAtElapsed(state, elapsedMs);
+  return status === 'running' && isSessionOver(hostStatus) ? 'paused' : status;
 }
 
 export function isCodeClaimed(shareStatus: ShareStatus): boolean {

@@ -1,12 +1,8 @@
-import {
-  useNavigation,
-  useRoute,
-  type RouteProp,
-} from '@react-navigation/native';
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import SearchXIcon from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
-import { PillButton } from '../../components/PillButton';
+import { HomeButton } from '../../components/HomeButton';
 import { RemovalGuard } from '../../components/RemovalGuard';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -16,7 +12,6 @@ import { ActiveSession } from './components/ActiveSession';
 import { useSessionRestore } from './useSessionRestore';
 
 export function SessionScreen(): ReactNode {
-  const navigation = useNavigation();
   const { controller } = useRuntime();
   const { id } = useRoute<RouteProp<StackRoutes, 'Session'>>().params;
   const snapshot = useAppSelector(({ session }) =>
@@ -47,10 +42,7 @@ export function SessionScreen(): ReactNode {
         title="This timer isn’t on this device"
         message="It has ended, or this is the host’s own address. Ask them for the link under Share."
       >
-        <PillButton
-          label="Go to Home"
-          onPress={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
-        />
+        <HomeButton />
       </EmptyState>
     )
   );

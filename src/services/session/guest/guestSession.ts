@@ -34,7 +34,7 @@ export class GuestSession implements Session {
     private readonly code: string,
   ) {
     this.joinMonitor = new JoinMonitor(context.scheduler, status =>
-      context.listener.onJoinProgress({ code, status }),
+      context.listener.onJoinProgress({ status }),
     );
     this.link = new SessionLink(context, code, 0);
     const { channel, clock, verifier } = this.link;
@@ -123,7 +123,7 @@ export class GuestSession implements Session {
     if (previousState && state.epoch > previousState.epoch) {
       this.clockSync.reset();
     }
-    this.replica?.setHostState(state);
+    this.replica?.outbox.processQueue();
     this.publishSnapshot();
   }
 
@@ -161,17 +161,15 @@ export class GuestSession implements Session {
       return;
     }
     this.joinMonitor.stop();
-    this.replica ??= new StateReplica(
-      {
-        context,
-        link,
-        hostClock,
-        hostTag,
-        isHostReachable: () => membership.isHostReachable,
-        onChange: () => this.publishSnapshot(),
-      },
-      hostState,
-    );
+    this.replica ??= new StateReplica({
+      context,
+      link,
+      hostClock,
+      hostTag,
+      getHostState: () => this.hostState ?? hostState,
+      isHostReachable: () => membership.isHostReachable,
+      onChange: () => this.publishSnapshot(),
+    });
     const hostStatus = membership.getHostStatus();
     link.publishSnapshot(
       {

@@ -23,21 +23,19 @@ export interface ReplicaOptions {
   link: SessionLink;
   hostClock: HostClock;
   hostTag: string;
+  getHostState(): SessionState;
   isHostReachable(): boolean;
   onChange(): void;
 }
 
-/** A guest's copy of the host's state, with the guest's unconfirmed taps applied on top. */
+/** The host's state, with the guest's unconfirmed taps applied on top. */
 export class StateReplica {
   readonly outbox: ControlOutbox;
 
-  constructor(
-    private readonly options: ReplicaOptions,
-    private hostState: SessionState,
-  ) {
+  constructor(private readonly options: ReplicaOptions) {
     const { context, link, hostClock } = options;
     this.outbox = new ControlOutbox(context.scheduler, {
-      getHostState: () => this.hostState,
+      getHostState: options.getHostState,
       getHostNowMs: () => hostClock.getNowMs(),
       isClockVerified: () => link.verifier.isVerified(),
       isHostReachable: options.isHostReachable,
@@ -56,14 +54,9 @@ export class StateReplica {
     void this.restorePendingLaps();
   }
 
-  setHostState(state: SessionState): void {
-    this.hostState = state;
-    this.outbox.processQueue();
-  }
-
   getPrediction(): Prediction {
     return predictState(
-      this.hostState,
+      this.options.getHostState(),
       this.outbox.controls,
       this.options.hostClock.getNowMs(),
     );
@@ -101,7 +94,11 @@ export class StateReplica {
 
   private async restorePendingLaps(): Promise<void> {
     const { context, link, hostTag, onChange } = this.options;
-    const controls = await loadPendingLaps(context, this.hostState, hostTag);
+    const controls = await loadPendingLaps(
+      context,
+      this.options.getHostState(),
+      hostTag,
+    );
     if (link.isClosed) {
       return;
     }
