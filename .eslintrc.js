@@ -2,7 +2,8 @@
 const LAYERS = [
   ['./protocol'],
   ['./src/timer'],
-  ['./src/types', './src/constants', './src/utils'],
+  ['./src/session', './src/types', './src/constants', './src/primitives'],
+  ['./src/input', './src/text', './src/export'],
   ['./src/services'],
   ['./src/redux'],
   ['./src/hooks'],

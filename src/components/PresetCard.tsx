@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { Preset } from '../types/records';
-import { describeSetup } from '../utils/descriptions';
-import { getPresetTitle } from '../utils/presetName';
+import { describeSetup } from '../text/descriptions';
+import { getPresetTitle } from '../text/presetName';
 import { ModeCard } from './ModeCard';
 
 interface PresetCardProps extends PropsWithChildren {

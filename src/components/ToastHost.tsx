@@ -7,10 +7,7 @@ import { PAGE_MARGIN } from '../constants/theme';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useRuntime } from '../hooks/useRuntime';
 import { isBoundaryCue } from '../timer/cues';
-import {
-  describeBoundary,
-  describeControlFailure,
-} from '../utils/descriptions';
+import { describeBoundary, describeControlFailure } from '../text/descriptions';
 import { useStyles } from './ToastHost.styles';
 import { Typography } from './Typography';
 

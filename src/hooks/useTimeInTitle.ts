@@ -4,10 +4,10 @@ import { isMultiPhaseMode } from '../timer/modes';
 import { getPhaseAt } from '../timer/phases';
 import { formatMainTime } from '../timer/readout';
 import type { SessionSnapshot } from '../types/session';
-import { describePhase } from '../utils/descriptions';
-import { RestartableTimer } from '../utils/restartableTimer';
-import { getDisplayedStatus } from '../utils/sessionRules';
-import { readElapsedMs } from '../utils/timeSource';
+import { describePhase } from '../text/descriptions';
+import { RestartableTimer } from '../primitives/restartableTimer';
+import { getDisplayedStatus } from '../session/sessionRules';
+import { readElapsedMs } from '../timer/clock/timeSource';
 import { useRuntime } from './useRuntime';
 
 /** Shows the time, to the second, in the browser tab's title. */

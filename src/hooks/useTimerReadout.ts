@@ -16,8 +16,8 @@ import type { TimerSetup, TimerStatus } from '../../protocol/sessionState';
 import { getPhaseAt, type Phase } from '../timer/phases';
 import { formatMainTime } from '../timer/readout';
 import type { SessionSnapshot } from '../types/session';
-import { getDisplayedStatus } from '../utils/sessionRules';
-import { readElapsedMs } from '../utils/timeSource';
+import { getDisplayedStatus } from '../session/sessionRules';
+import { readElapsedMs } from '../timer/clock/timeSource';
 import { useRuntime } from './useRuntime';
 
 /** A session's time, for rendering. */

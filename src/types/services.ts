@@ -1,6 +1,7 @@
+import type { TimeSource } from '../timer/clock/timeSource';
 import type { CueKind } from '../timer/cues';
 import type { OpenSocket } from './realtime';
-import type { Cancel, Scheduler, TimeSource } from './time';
+import type { Cancel, Scheduler } from './time';
 
 export interface Visibility {
   isForeground(): boolean;

@@ -1,7 +1,7 @@
 import { runInNewContext } from 'node:vm';
 import { getRunningLapMs } from '../../src/timer/laps';
 import { formatMainTime, getRemainingFraction } from '../../src/timer/readout';
-import { readElapsedMs } from '../../src/utils/timeSource';
+import { readElapsedMs } from '../../src/timer/clock/timeSource';
 import { POMODORO, STOPWATCH, TABATA } from '../support/setups';
 
 /** Rebuilds a worklet from its serialised code and closure, as the phone's UI runtime does. */

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../src/types/services';
-import { Emitter } from '../../src/utils/emitter';
+import { Emitter } from '../../src/primitives/emitter';
 
 /** One device's storage. Each `openTab` gives a view that hears the other views' writes. */
 export class MemoryStorage {

@@ -1,4 +1,5 @@
-import type { Cancel, Scheduler, TimeSource } from '../../src/types/time';
+import type { TimeSource } from '../../src/timer/clock/timeSource';
+import type { Cancel, Scheduler } from '../../src/types/time';
 import type { Timeline } from './virtualTime';
 
 export interface ClockParameters {

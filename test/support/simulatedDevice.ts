@@ -18,7 +18,7 @@ import type {
   SessionSnapshot,
   TimerAction,
 } from '../../src/types/session';
-import { readElapsedMs, readRawClocks } from '../../src/utils/timeSource';
+import { readElapsedMs, readRawClocks } from '../../src/timer/clock/timeSource';
 import type { SimulatedPlatform } from './simulatedPlatform';
 
 /** The app's session layer, without screens, on a simulated platform. */

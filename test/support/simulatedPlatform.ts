@@ -1,6 +1,6 @@
 import type { SessionServices } from '../../src/services/session/sessionController';
 import type { CueKind } from '../../src/timer/cues';
-import { Emitter } from '../../src/utils/emitter';
+import { Emitter } from '../../src/primitives/emitter';
 import type { Hub } from './hub';
 import type { HubLink } from './hubLink';
 import { MemoryStorage } from './memoryStorage';

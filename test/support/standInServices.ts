@@ -1,5 +1,5 @@
 import type { Services, TextFile } from '../../src/types/services';
-import { generateHexId } from '../../src/utils/random';
+import { generateHexId } from '../../src/primitives/random';
 import { SimulatedPlatform } from './simulatedPlatform';
 
 export interface StandInServices extends Services {

@@ -12,7 +12,10 @@ import {
   getRunningLapMs,
   insertLap,
 } from '../../src/timer/laps';
-import { createLapsCsvFile, formatLapsAsText } from '../../src/utils/lapExport';
+import {
+  createLapsCsvFile,
+  formatLapsAsText,
+} from '../../src/export/lapExport';
 import { createSampleState } from '../support/rawClient';
 
 function createLaps(totalsMs) {

@@ -1,15 +1,12 @@
 import { ROUND_RANGE } from '../../protocol/limits';
-import { parseCodeInput } from '../../src/utils/input/codeInput';
-import { parseDuration } from '../../src/utils/input/durationInput';
-import {
-  parseCount,
-  parseWholeNumber,
-} from '../../src/utils/input/numberInput';
+import { parseCodeInput } from '../../src/input/codeInput';
+import { parseDuration } from '../../src/input/durationInput';
+import { parseCount, parseWholeNumber } from '../../src/input/numberInput';
 import {
   parseExerciseList,
   parseText,
   truncateText,
-} from '../../src/utils/input/textInput';
+} from '../../src/input/textInput';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 

@@ -9,7 +9,7 @@ import { useOpenSession } from '../../hooks/useOpenSession';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { TabRoutes } from '../../types/routes';
 import type { JoinAttempt } from '../../types/session';
-import { parseCodeInput } from '../../utils/input/codeInput';
+import { parseCodeInput } from '../../input/codeInput';
 
 interface JoinForm {
   input: string;

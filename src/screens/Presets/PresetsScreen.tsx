@@ -16,7 +16,7 @@ import {
   presetSelectors,
 } from '../../redux/slices/presetsSlice';
 import type { Preset } from '../../types/records';
-import { getPresetTitle } from '../../utils/presetName';
+import { getPresetTitle } from '../../text/presetName';
 import { PresetRow } from './components/PresetRow';
 import { RenameDialog } from './components/RenameDialog';
 import { useStyles } from './PresetsScreen.styles';

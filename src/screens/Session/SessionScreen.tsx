@@ -7,7 +7,7 @@ import { RemovalGuard } from '../../components/RemovalGuard';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { StackRoutes } from '../../types/routes';
-import { getLeaveWarning } from '../../utils/lossWarnings';
+import { getLeaveWarning } from '../../text/lossWarnings';
 import { ActiveSession } from './components/ActiveSession';
 import { useSessionRestore } from './useSessionRestore';
 

@@ -6,13 +6,13 @@ import {
   SET_RANGE,
 } from '../../../protocol/limits';
 import type { ModeConfig } from '../../../protocol/sessionState';
-import type { ParseResult } from '../../types/parsing';
+import type { ParseResult } from '../../input/parseResult';
 import {
   parseDuration,
   parseOptionalDuration,
-} from '../../utils/input/durationInput';
-import { parseCount } from '../../utils/input/numberInput';
-import { parseExerciseList, parseText } from '../../utils/input/textInput';
+} from '../../input/durationInput';
+import { parseCount } from '../../input/numberInput';
+import { parseExerciseList, parseText } from '../../input/textInput';
 import type { SetupValues } from './setupValues';
 
 type ConfigResults = {

@@ -4,8 +4,8 @@ import type { Preset } from '../../types/records';
 import {
   createDurationInput,
   type DurationInput,
-} from '../../utils/input/durationInput';
-import { getPresetTitle } from '../../utils/presetName';
+} from '../../input/durationInput';
+import { getPresetTitle } from '../../text/presetName';
 
 export type DurationFieldName = Extract<keyof ModeConfig, `${string}Ms`>;
 export type CountFieldName = 'rounds' | 'sets' | 'cyclesBeforeLong';

@@ -3,9 +3,9 @@ import { useOpenSession } from '../../hooks/useOpenSession';
 import { useRuntime } from '../../hooks/useRuntime';
 import { presetActions } from '../../redux/slices/presetsSlice';
 import type { Preset } from '../../types/records';
-import { truncateText } from '../../utils/input/textInput';
-import { getDefaultPresetName } from '../../utils/presetName';
-import { generateHexId } from '../../utils/random';
+import { truncateText } from '../../input/textInput';
+import { getDefaultPresetName } from '../../text/presetName';
+import { generateHexId } from '../../primitives/random';
 import { parseModeConfig } from './setupSchema';
 import type { SetupValues } from './setupValues';
 

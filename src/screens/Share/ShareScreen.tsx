@@ -6,7 +6,7 @@ import { WaitingNotice } from '../../components/WaitingNotice';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { SessionSnapshot } from '../../types/session';
-import { isCodeClaimed } from '../../utils/sessionRules';
+import { isCodeClaimed } from '../../session/sessionRules';
 import { BottomSheet } from './components/BottomSheet';
 import { Invitation } from './components/Invitation';
 

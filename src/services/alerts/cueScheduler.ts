@@ -4,8 +4,8 @@ import type { Settings } from '../../types/records';
 import type { CancelSound, Services } from '../../types/services';
 import type { SessionSnapshot } from '../../types/session';
 import type { Cancel } from '../../types/time';
-import { RestartableTimer } from '../../utils/restartableTimer';
-import { readRawClocks } from '../../utils/timeSource';
+import { RestartableTimer } from '../../primitives/restartableTimer';
+import { readRawClocks } from '../../timer/clock/timeSource';
 
 const LOOKAHEAD_MS = 1500;
 const MAX_BOUNDARY_LATENESS_MS = 2000;

@@ -7,8 +7,8 @@ import {
   type OffsetEstimate,
 } from '../../timer/clock/offsetEstimate';
 import type { Services } from '../../types/services';
-import { applyJitter } from '../../utils/random';
-import { RestartableTimer } from '../../utils/restartableTimer';
+import { applyJitter } from '../../primitives/random';
+import { RestartableTimer } from '../../primitives/restartableTimer';
 
 /** Start-to-start intervals that put the early bursts about 3 s and 7 s after joining. */
 const EARLY_BURST_INTERVALS_MS = [3000, 4000];

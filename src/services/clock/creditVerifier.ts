@@ -1,6 +1,6 @@
 import type { RelayMessageOf } from '../../../protocol/relayMessages';
 import type { RealtimeChannel } from '../../types/realtime';
-import { Emitter } from '../../utils/emitter';
+import { Emitter } from '../../primitives/emitter';
 import type { DeviceClock } from './deviceClock';
 
 const BASELINE_SAMPLE_COUNT = 4;

@@ -4,9 +4,9 @@ import {
 } from '../../timer/clock/timeBase';
 import type { Services } from '../../types/services';
 import type { Cancel } from '../../types/time';
-import { Emitter } from '../../utils/emitter';
-import { RestartableTimer } from '../../utils/restartableTimer';
-import { readRawClocks } from '../../utils/timeSource';
+import { Emitter } from '../../primitives/emitter';
+import { RestartableTimer } from '../../primitives/restartableTimer';
+import { readRawClocks } from '../../timer/clock/timeSource';
 
 const POLL_INTERVAL_MS = 500;
 /** Above the resolution of the raw clocks. */

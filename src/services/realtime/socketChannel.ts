@@ -15,9 +15,9 @@ import type {
 } from '../../types/realtime';
 import type { Services } from '../../types/services';
 import type { Cancel } from '../../types/time';
-import { Emitter } from '../../utils/emitter';
-import { applyJitter } from '../../utils/random';
-import { RestartableTimer } from '../../utils/restartableTimer';
+import { Emitter } from '../../primitives/emitter';
+import { applyJitter } from '../../primitives/random';
+import { RestartableTimer } from '../../primitives/restartableTimer';
 
 const CONNECT_TIMEOUT_MS = 7000;
 const SILENCE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;

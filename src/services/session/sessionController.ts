@@ -10,9 +10,9 @@ import type {
   SessionSnapshot,
   TimerAction,
 } from '../../types/session';
-import { Emitter } from '../../utils/emitter';
-import { generateHexId } from '../../utils/random';
-import { getTapMonotonicMs } from '../../utils/timeSource';
+import { Emitter } from '../../primitives/emitter';
+import { generateHexId } from '../../primitives/random';
+import { getTapMonotonicMs } from '../../timer/clock/timeSource';
 import { CueScheduler, type CueServices } from '../alerts/cueScheduler';
 import { SocketChannel, type ChannelServices } from '../realtime/socketChannel';
 import type { RecordStores } from '../storage/recordStores';

@@ -5,7 +5,7 @@ import type {
   Settings,
 } from '../../types/records';
 import type { KeyValueStorage } from '../../types/services';
-import { Emitter } from '../../utils/emitter';
+import { Emitter } from '../../primitives/emitter';
 import {
   pendingLapSchema,
   presetSchema,

@@ -1,6 +1,6 @@
 import type { AutoplayPolicy } from '../../types/services';
 import type { Cancel } from '../../types/time';
-import { Emitter } from '../../utils/emitter';
+import { Emitter } from '../../primitives/emitter';
 import { listenToEvents } from './domEvents';
 
 /** A context that is allowed to run leaves `suspended` within this time. */

@@ -12,7 +12,7 @@ import {
   describeSetup,
   formatCount,
   joinDetails,
-} from '../../../utils/descriptions';
+} from '../../../text/descriptions';
 import { useStyles } from './RecoveryList.styles';
 
 function describeRecovery({

@@ -6,7 +6,7 @@ import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { restoreStoredState } from '../../../redux/persistence';
 import { storageActions } from '../../../redux/slices/storageSlice';
-import { formatCount } from '../../../utils/descriptions';
+import { formatCount } from '../../../text/descriptions';
 
 export function StorageNotice(): ReactNode {
   const { services, records, store } = useRuntime();

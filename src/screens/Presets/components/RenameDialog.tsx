@@ -5,7 +5,7 @@ import { TextField } from '../../../components/TextField';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { presetActions } from '../../../redux/slices/presetsSlice';
 import type { Preset } from '../../../types/records';
-import { parseText } from '../../../utils/input/textInput';
+import { parseText } from '../../../input/textInput';
 
 export function RenameDialog({
   preset,

@@ -4,7 +4,7 @@ import { Typography } from '../../../components/Typography';
 import { STATUS_LABELS } from '../../../constants/labels';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { usePalette } from '../../../hooks/usePalette';
-import { hasControlRights } from '../../../utils/sessionRules';
+import { hasControlRights } from '../../../session/sessionRules';
 import type { SessionViewProps } from '../sessionViewProps';
 import { useIsDesktopWindow } from '../useIsDesktopWindow';
 import { useStyles } from './ElapsedCard.styles';

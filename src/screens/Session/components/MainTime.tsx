@@ -2,7 +2,7 @@ import { useCallback, type ReactNode } from 'react';
 import type { TimerReadout } from '../../../hooks/useTimerReadout';
 import { isCountUpMode } from '../../../timer/modes';
 import { formatMainTime } from '../../../timer/readout';
-import { estimateTimeWidthEm } from '../../../utils/digitSize';
+import { estimateTimeWidthEm } from '../../../text/textWidth';
 import { LiveText } from './LiveText';
 
 interface MainTimeProps {

@@ -8,7 +8,7 @@ import {
   describePhase,
   describeSet,
   joinDetails,
-} from '../../../utils/descriptions';
+} from '../../../text/descriptions';
 import type { SessionViewProps } from '../sessionViewProps';
 import { DisplayText } from './DisplayText';
 import { MainTime } from './MainTime';

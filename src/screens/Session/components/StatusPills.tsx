@@ -9,7 +9,7 @@ import { Typography } from '../../../components/Typography';
 import { usePalette } from '../../../hooks/usePalette';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { SessionSnapshot } from '../../../types/session';
-import { formatCount } from '../../../utils/descriptions';
+import { formatCount } from '../../../text/descriptions';
 import { useStyles } from './StatusPills.styles';
 
 const OFFLINE_BADGE = { label: 'Offline', tone: 'mutedForeground' } as const;

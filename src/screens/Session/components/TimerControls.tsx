@@ -13,11 +13,11 @@ import { Typography } from '../../../components/Typography';
 import { ACTION_LABELS } from '../../../constants/labels';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { isCountUpMode, isMultiPhaseMode } from '../../../timer/modes';
-import { getResetWarning } from '../../../utils/lossWarnings';
+import { getResetWarning } from '../../../text/lossWarnings';
 import {
   getEnabledActions,
   hasControlRights,
-} from '../../../utils/sessionRules';
+} from '../../../session/sessionRules';
 import type { SessionViewProps } from '../sessionViewProps';
 import { useTimedAction } from '../useTimedAction';
 import { SideButton } from './SideButton';

@@ -5,7 +5,7 @@ import { Typography } from '../../../components/Typography';
 import { getPhaseColors } from '../../../constants/theme';
 import { getPhaseAt, type Phase } from '../../../timer/phases';
 import { listPhases } from '../../../timer/workout';
-import { describeNextPhase } from '../../../utils/descriptions';
+import { describeNextPhase } from '../../../text/descriptions';
 import { useStyles } from './UpcomingPhases.styles';
 
 interface UpcomingPhasesProps {

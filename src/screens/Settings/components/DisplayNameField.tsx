@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../../../protocol/limits';
 import { TextField } from '../../../components/TextField';
 import { useSettings } from '../../../hooks/useSettings';
-import { parseText } from '../../../utils/input/textInput';
+import { parseText } from '../../../input/textInput';
 
 export function DisplayNameField(): ReactNode {
   const [settings, updateSettings] = useSettings();

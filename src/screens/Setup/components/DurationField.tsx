@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import type { DurationUnit } from '../../../utils/input/durationInput';
+import type { DurationUnit } from '../../../input/durationInput';
 import type { DurationFieldName, SetupValues } from '../setupValues';
 import { FieldRow } from './FieldRow';
 import { NumberBox } from './NumberBox';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ModeConfig } from '../../../../protocol/sessionState';
 import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
-import { createDurationInput } from '../../../utils/input/durationInput';
+import { createDurationInput } from '../../../input/durationInput';
 import type { SetupValues } from '../setupValues';
 import { useStyles } from './WorkoutChips.styles';
 

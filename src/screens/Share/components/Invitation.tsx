@@ -11,7 +11,7 @@ import { Typography } from '../../../components/Typography';
 import { GUEST_CONTROL_LABEL } from '../../../constants/labels';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { SessionSnapshot } from '../../../types/session';
-import { createJoinLink, isLoopbackOrigin } from '../../../utils/joinLink';
+import { createJoinLink, isLoopbackOrigin } from '../../../text/joinLink';
 import { useStyles } from './Invitation.styles';
 
 const QR_SIZE = 176;

@@ -4,7 +4,7 @@ import type { SessionState } from '../../../../protocol/sessionState';
 import { compareRevisions, type Revision } from '../../../timer/run';
 import type { ControlFailure } from '../../../types/session';
 import type { Scheduler } from '../../../types/time';
-import { RestartableTimer } from '../../../utils/restartableTimer';
+import { RestartableTimer } from '../../../primitives/restartableTimer';
 import {
   hasTimedOut,
   isIntentValid,

@@ -3,7 +3,7 @@ import type { SessionState } from '../../../../protocol/sessionState';
 import type { OffsetEstimate } from '../../../timer/clock/offsetEstimate';
 import { compareRevisions, type Revision } from '../../../timer/run';
 import type { Session, TimerAction } from '../../../types/session';
-import { RestartableTimer } from '../../../utils/restartableTimer';
+import { RestartableTimer } from '../../../primitives/restartableTimer';
 import { ClockSync } from '../../clock/clockSync';
 import { HostClock } from '../../clock/hostClock';
 import type { SessionContext } from '../sessionContext';

@@ -2,7 +2,7 @@ import type { ErrorReason } from '../../../../protocol/relayMessages';
 import type { ConnectionStatus } from '../../../types/realtime';
 import type { JoinStatus } from '../../../types/session';
 import type { Scheduler } from '../../../types/time';
-import { RestartableTimer } from '../../../utils/restartableTimer';
+import { RestartableTimer } from '../../../primitives/restartableTimer';
 
 const JOIN_TIMEOUT_MS = 8000;
 

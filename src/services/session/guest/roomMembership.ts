@@ -3,9 +3,9 @@ import type {
   RelayMessage,
 } from '../../../../protocol/relayMessages';
 import type { HostStatus } from '../../../types/session';
-import { Emitter } from '../../../utils/emitter';
-import { applyJitter } from '../../../utils/random';
-import { RestartableTimer } from '../../../utils/restartableTimer';
+import { Emitter } from '../../../primitives/emitter';
+import { applyJitter } from '../../../primitives/random';
+import { RestartableTimer } from '../../../primitives/restartableTimer';
 import type { SessionContext } from '../sessionContext';
 import type { SessionLink } from '../sessionLink';
 

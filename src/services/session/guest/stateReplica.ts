@@ -1,7 +1,7 @@
 import type { SessionState } from '../../../../protocol/sessionState';
 import { getElapsedMs } from '../../../timer/elapsed';
 import type { TimerAction } from '../../../types/session';
-import { generateHexId } from '../../../utils/random';
+import { generateHexId } from '../../../primitives/random';
 import type { HostClock } from '../../clock/hostClock';
 import type { SessionContext } from '../sessionContext';
 import type { SessionLink } from '../sessionLink';

@@ -2,8 +2,8 @@ import type { RelayMessage } from '../../../../protocol/relayMessages';
 import type { JoinRequest, RealtimeChannel } from '../../../types/realtime';
 import type { ShareStatus } from '../../../types/session';
 import type { Scheduler } from '../../../types/time';
-import { RestartableTimer } from '../../../utils/restartableTimer';
-import { isCodeClaimed } from '../../../utils/sessionRules';
+import { RestartableTimer } from '../../../primitives/restartableTimer';
+import { isCodeClaimed } from '../../../session/sessionRules';
 
 const JOIN_RETRY_DELAY_MS = 3000;
 

@@ -16,7 +16,7 @@ import { applyControl } from '../../../timer/transitions';
 import type { RecoveryRecord } from '../../../types/records';
 import type { Session, TimerAction } from '../../../types/session';
 import type { Cancel } from '../../../types/time';
-import { RestartableTimer } from '../../../utils/restartableTimer';
+import { RestartableTimer } from '../../../primitives/restartableTimer';
 import { HostClock, ZERO_OFFSET } from '../../clock/hostClock';
 import type { SessionContext } from '../sessionContext';
 import { SessionLink } from '../sessionLink';

@@ -1,7 +1,7 @@
 import { generateSessionCode } from '../../../../protocol/sessionCode';
 import { createRun, type SessionOptions } from '../../../timer/run';
 import type { RecoveryRecord } from '../../../types/records';
-import { generateHexId } from '../../../utils/random';
+import { generateHexId } from '../../../primitives/random';
 import type { SessionContext } from '../sessionContext';
 
 const HOST_KEY_BYTE_COUNT = 16;

@@ -1,7 +1,7 @@
 import { MAX_STATE_RECIPIENT_COUNT } from '../../../../protocol/limits';
 import type { SessionState } from '../../../../protocol/sessionState';
 import type { RealtimeChannel } from '../../../types/realtime';
-import { Throttle } from '../../../utils/throttle';
+import { Throttle } from '../../../primitives/throttle';
 import type { SessionContext } from '../sessionContext';
 
 const MIN_COOLDOWN_MS = 50;

@@ -7,7 +7,7 @@ import {
   describePhase,
   describeSet,
   joinDetails,
-} from '../../../../utils/descriptions';
+} from '../../../../text/descriptions';
 import type { SessionViewProps } from '../../sessionViewProps';
 import { DisplayText } from '../DisplayText';
 import { useStyles } from './FullScreenHeading.styles';

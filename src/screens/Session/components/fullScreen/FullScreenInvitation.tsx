@@ -8,7 +8,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { PillButton } from '../../../../components/PillButton';
 import { useRuntime } from '../../../../hooks/useRuntime';
 import type { SessionSnapshot } from '../../../../types/session';
-import { createJoinLink } from '../../../../utils/joinLink';
+import { createJoinLink } from '../../../../text/joinLink';
 import { DisplayText } from '../DisplayText';
 import { FadingView } from './FadingView';
 import { useStyles } from './FullScreenInvitation.styles';

@@ -9,7 +9,7 @@ import { getTotalMs } from '../../../../timer/phases';
 import {
   describeNextPhase,
   describeRounds,
-} from '../../../../utils/descriptions';
+} from '../../../../text/descriptions';
 import type { SessionViewProps } from '../../sessionViewProps';
 import { DisplayText } from '../DisplayText';
 import type { FullScreenTextProps } from './FullScreenHeading';

@@ -6,7 +6,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { ACCENT_PAIR, getPhaseColors } from '../../../../constants/theme';
 import { useMeasuredSize } from '../../../../hooks/useMeasuredSize';
 import { isCountUpMode } from '../../../../timer/modes';
-import { hasControlRights } from '../../../../utils/sessionRules';
+import { hasControlRights } from '../../../../session/sessionRules';
 import type { SessionViewProps } from '../../sessionViewProps';
 import { AlertToggles } from '../AlertToggles';
 import { MainTime } from '../MainTime';

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useRuntime } from '../../../../hooks/useRuntime';
-import { RestartableTimer } from '../../../../utils/restartableTimer';
+import { RestartableTimer } from '../../../../primitives/restartableTimer';
 
 const IDLE_TIMEOUT_MS = 4000;
 

@@ -10,11 +10,11 @@ import {
 } from '../../../../components/SharingButtons';
 import { Typography } from '../../../../components/Typography';
 import { useRuntime } from '../../../../hooks/useRuntime';
-import { formatCount } from '../../../../utils/descriptions';
+import { formatCount } from '../../../../text/descriptions';
 import {
   createLapsCsvFile,
   formatLapsAsText,
-} from '../../../../utils/lapExport';
+} from '../../../../export/lapExport';
 
 export function ExportDialog({
   state,

@@ -11,7 +11,7 @@ import {
   getLapStatistics,
   hasMultipleAuthors,
 } from '../../../../timer/laps';
-import { hasControlRights } from '../../../../utils/sessionRules';
+import { hasControlRights } from '../../../../session/sessionRules';
 import type { SessionViewProps } from '../../sessionViewProps';
 import { ExportDialog } from './ExportDialog';
 import { LapListHeader } from './LapListHeader';

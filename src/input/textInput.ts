@@ -3,8 +3,8 @@ import {
   MAX_CODE_UNITS_PER_GRAPHEME,
   MAX_EXERCISE_COUNT,
   MAX_EXERCISE_NAME_LENGTH,
-} from '../../../protocol/limits';
-import type { ParseResult } from '../../types/parsing';
+} from '../../protocol/limits';
+import type { ParseResult } from './parseResult';
 
 /** Trims the text. `maxLength` counts grapheme clusters, so any emoji is one character. */
 export function parseText(

@@ -1,5 +1,5 @@
-import { CODE_ALPHABET, CODE_LENGTH } from '../../../protocol/sessionCode';
-import type { ParseResult } from '../../types/parsing';
+import { CODE_ALPHABET, CODE_LENGTH } from '../../protocol/sessionCode';
+import type { ParseResult } from './parseResult';
 import { normalizeTypedText } from './normalization';
 
 const LINK_PATTERN = /\/join\/([a-z0-9]+)/i;

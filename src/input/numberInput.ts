@@ -1,5 +1,5 @@
-import type { IntegerRange } from '../../../protocol/limits';
-import type { ParseResult } from '../../types/parsing';
+import type { IntegerRange } from '../../protocol/limits';
+import type { ParseResult } from './parseResult';
 import { normalizeTypedText } from './normalization';
 
 /** Code points of zero in the Arabic, Persian, Devanagari, Bengali and Thai keypads. */

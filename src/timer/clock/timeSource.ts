@@ -2,9 +2,18 @@ import {
   getDisplayedHostMs,
   type RawClockReading,
   type TimeBase,
-} from '../timer/clock/timeBase';
-import { getElapsedMs, type TimingState } from '../timer/elapsed';
-import type { TimeSource } from '../types/time';
+} from './timeBase';
+import { getElapsedMs, type TimingState } from '../elapsed';
+
+/** The platform's raw clocks. Both readers are worklets, so the UI thread can call them. */
+export interface TimeSource {
+  readMonotonicMs: () => number;
+  readWallMs: () => number;
+  /** Whether the monotonic clock is known to keep running while the device sleeps. */
+  countsSleep: boolean;
+  /** Whether input event timestamps are on the monotonic clock. */
+  hasMonotonicInputTimestamps: boolean;
+}
 
 const MAX_INPUT_AGE_MS = 500;
 

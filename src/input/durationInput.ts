@@ -1,5 +1,5 @@
-import { MAX_DURATION_MS } from '../../../protocol/limits';
-import type { ParseResult } from '../../types/parsing';
+import { MAX_DURATION_MS } from '../../protocol/limits';
+import type { ParseResult } from './parseResult';
 import { parseWholeNumber } from './numberInput';
 
 export type DurationUnit = 'hours' | 'minutes' | 'seconds';
