@@ -2,6 +2,8 @@ import * as v from 'valibot';
 import {
   MAX_CODE_UNITS_PER_GRAPHEME,
   MAX_DISPLAY_NAME_LENGTH,
+  MAX_DURATION_MS,
+  MIN_DURATION_MS,
   type IntegerRange,
 } from './limits';
 import { isSessionCode } from './sessionCode';
@@ -26,6 +28,11 @@ export function createTextSchema(
 export const counterSchema = createIntegerSchema({
   min: 0,
   max: Number.MAX_SAFE_INTEGER,
+});
+
+export const durationSchema = createIntegerSchema({
+  min: MIN_DURATION_MS,
+  max: MAX_DURATION_MS,
 });
 
 /** A clock reading in milliseconds. It may be fractional. */

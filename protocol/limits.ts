@@ -14,6 +14,7 @@ export const CYCLE_RANGE: IntegerRange = { min: 2, max: 8 };
 
 export const MAX_LAP_COUNT = 999;
 export const MAX_EXERCISE_COUNT = 99;
+export const MAX_STEP_COUNT = 200;
 /** Keeps a state with MAX_LAP_COUNT laps and maximal names under MAX_HOST_FRAME_BYTES. */
 export const MAX_LAP_AUTHOR_COUNT = 50;
 export const MAX_PRESENCE_LIST_LENGTH = 100;
@@ -23,6 +24,7 @@ export const MAX_STATE_RECIPIENT_COUNT = 500;
 export const MAX_TITLE_LENGTH = 40;
 export const MAX_DISPLAY_NAME_LENGTH = 20;
 export const MAX_EXERCISE_NAME_LENGTH = 30;
+export const MAX_STEP_NAME_LENGTH = 60;
 export const MAX_PRESET_NAME_LENGTH = 30;
 /** The longest standard emoji sequence has 15 UTF-16 code units. */
 export const MAX_CODE_UNITS_PER_GRAPHEME = 16;

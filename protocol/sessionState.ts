@@ -5,18 +5,17 @@ import {
   createIntegerSchema,
   createTextSchema,
   displayNameSchema,
+  durationSchema,
   identifierSchema,
   timestampSchema,
 } from './fieldSchemas';
 import {
   CYCLE_RANGE,
-  MAX_DURATION_MS,
   MAX_EXERCISE_COUNT,
   MAX_EXERCISE_NAME_LENGTH,
   MAX_LAP_AUTHOR_COUNT,
   MAX_LAP_COUNT,
   MAX_TITLE_LENGTH,
-  MIN_DURATION_MS,
   ROUND_RANGE,
   SET_RANGE,
 } from './limits';
@@ -30,9 +29,7 @@ export const TIMER_MODES = [
 ] as const;
 export type TimerMode = (typeof TIMER_MODES)[number];
 
-const optionalDurationSchema = v.optional(
-  createIntegerSchema({ min: MIN_DURATION_MS, max: MAX_DURATION_MS }),
-);
+const optionalDurationSchema = v.optional(durationSchema);
 
 const modeConfigSchema = v.object({
   durationMs: optionalDurationSchema,
