@@ -5,7 +5,7 @@ import { normalizeTypedText } from './normalization';
 /** Code points of zero in the Arabic, Persian, Devanagari, Bengali and Thai keypads. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 
-function convertToAsciiDigit(character: string): string {
+export function convertToAsciiDigit(character: string): string {
   const codePoint = character.charCodeAt(0);
   const zero = ZERO_CODE_POINTS.find(
     candidate => codePoint >= candidate && codePoint <= candidate + 9,

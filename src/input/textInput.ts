@@ -4,6 +4,8 @@ import {
   MAX_EXERCISE_COUNT,
   MAX_EXERCISE_NAME_LENGTH,
 } from '../../protocol/limits';
+import { parseListItem } from './listItem';
+import { cleanPastedText, splitLines } from './normalization';
 import type { ParseResult } from './parseResult';
 
 /** Trims the text. `maxLength` counts grapheme clusters, so any emoji is one character. */
@@ -27,13 +29,13 @@ export function truncateText(text: string, maxLength: number): string {
     .trimEnd();
 }
 
-/** One name per line. The value is undefined when there are none. */
+/** One name per line, without its list marker. The value is undefined when there are none. */
 export function parseExerciseList(
   input: string,
 ): ParseResult<string[] | undefined> {
-  const lines = input
-    .split(/\r\n|[\r\n\u2028\u2029]/)
-    .map(line => line.replace(/\s+/g, ' ').trim());
+  const lines = splitLines(input).map(line =>
+    cleanPastedText(parseListItem(line).text).trim(),
+  );
   const names = lines.filter(Boolean);
   if (names.length > MAX_EXERCISE_COUNT) {
     return {

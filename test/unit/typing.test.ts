@@ -138,6 +138,32 @@ describe('an exercise list', () => {
   });
 
   test.each([
+    '• Air squats\n- Plank',
+    '1. Air squats\n2)Plank',
+    '1 - Air squats\n(2) Plank',
+    'a) Air squats\nB2. Plank',
+    '- [ ] Air squats\n☑\uFE0F Plank',
+    '１．Air squats\n2\uFE0F\u20E3 Plank',
+    '1\tAir\tsquats\n\uF0B7\tPlank',
+    '\u200E* Air squ\u00ADats\n\u200B\n\u200D\n\u2800\n-\nPlank\u200C',
+  ])('%j loses its markers and invisible characters', text => {
+    expect(parseExerciseList(text)).toEqual({ value: ['Air squats', 'Plank'] });
+  });
+
+  test.each([
+    '21s',
+    '90/90 stretch',
+    '1.5 squats',
+    '1-2 combo',
+    '3-way lunge',
+    '10 burpees',
+    `${FAMILY_EMOJI} relay`,
+    'نرمش\u200Cها',
+  ])('%j is kept whole', name => {
+    expect(parseExerciseList(name)).toEqual({ value: [name] });
+  });
+
+  test.each([
     [`Plank\n\n${'x'.repeat(31)}`, 'Line 3'],
     ['Plank\n'.repeat(100), 'This list has 100'],
   ])('an oversized list names the cause', (text, cause) => {
