@@ -12,6 +12,18 @@ function isOutsideCounts({ items, isGroup }: Part): boolean {
   return isGroup || hasKind(items[0], 'warmup', 'cooldown', 'ready');
 }
 
+/** Whether `next` follows a finished pair, as in "6 x 7 s on / 3 s off, then 3 min rest". */
+function followsCountedPair(scope: readonly Part[], next: Part): boolean {
+  const [work, recovery] = scope;
+  return (
+    scope.length === 2 &&
+    /[x×]$/i.test(work?.leadingCounts[0]?.text ?? '') &&
+    isRest(recovery?.items[0]) &&
+    next.strength > (recovery?.strength ?? STRENGTH.none) &&
+    (next.strength === STRENGTH.sentence || isRest(next.items[0]))
+  );
+}
+
 /** A count reaches as far as the next count, group, warm-up or cool-down. */
 function splitScopes(parts: readonly Part[]): Part[][] {
   const scopes: Part[][] = [];
@@ -22,7 +34,8 @@ function splitScopes(parts: readonly Part[]): Part[][] {
       previous.trailingCounts.length > 0 ||
       part.leadingCounts.length > 0 ||
       isOutsideCounts(previous) ||
-      isOutsideCounts(part)
+      isOutsideCounts(part) ||
+      followsCountedPair(scopes.at(-1) ?? [], part)
     ) {
       scopes.push([]);
     }

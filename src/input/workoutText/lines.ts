@@ -1,4 +1,4 @@
-/** What a line is, judged without its neighbours. */
+/** A parsed line, and the queries that the passes over lines share. */
 import type { WorkoutItem } from '../../../protocol/workout';
 import type { PlainLine } from './markup';
 import type { ProblemCause } from './problems';

@@ -41,19 +41,23 @@ export function trimName(tokens: readonly Token[]): Token[] {
 /** Refuses a step with no time that would vanish into a name, as in "30 s sprint, walk back". */
 function assertNoUntimedStep(tokens: readonly Token[]): void {
   const clauses = splitClauses(tokens);
-  const timedClause = clauses.find(clause => findToken(clause, 'duration'));
-  const timedKind = inferKind(joinTokens(timedClause ?? []));
-  for (const clause of clauses) {
+  const timedIndex = clauses.findIndex(clause => findToken(clause, 'duration'));
+  // In "Rest, 1 min" the words before the time are its own name.
+  const isNamedBefore = trimName(clauses[timedIndex] ?? []).length === 1;
+  const startIndex = isNamedBefore ? 0 : timedIndex;
+  const timedKind = inferKind(
+    joinTokens(clauses.slice(startIndex, timedIndex + 1).flat()),
+  );
+  for (const clause of [
+    ...clauses.slice(0, startIndex),
+    ...clauses.slice(timedIndex + 1),
+  ]) {
     const text = joinTokens(clause);
     const repeatsKind =
       timedKind !== 'work' &&
       inferKind(text) === timedKind &&
       !/then/i.test(text);
-    if (
-      clause !== timedClause &&
-      !repeatsKind &&
-      UNTIMED_STEP_PATTERN.test(text)
-    ) {
+    if (!repeatsKind && UNTIMED_STEP_PATTERN.test(text)) {
       throw new LineError('noTime', joinTokens(trimName(clause)));
     }
   }

@@ -30,6 +30,7 @@ const TRAILING_COUNT = `${TIMES} ?\\d+${NUMBER_END}`;
 const NOTE_END = `${NUMBER_END}(?! ?${COUNT_NOUN}| ?(?!${TRAILING_COUNT})${TIMES})`;
 const LENGTH_UNIT =
   '[ -]?(?:kms?|k|(?:kilo)?met(?:er|re)s?|miles?|mi|yards?|yds?|laps?|lengths?|feet|ft)\\b';
+const RATE_UNIT = '(?:strokes|beats|revs|steps)(?: per | a |/)min(?:ute)?';
 const RACE = `${DECIMAL}(?:${LENGTH_UNIT}|00 ?m\\b)`;
 const LAST = '(?:the )?(?:last|final)';
 const REST = '(?:rest|recovery|(?:set )?break)';
@@ -46,7 +47,7 @@ const SKIP_PHRASES = [
 /** Numbers that describe a step and stay in its name. */
 const NOTES = [
   // 85%, 90-95 rpm, 20 mm
-  `${VALUES}[ -]?(?:%|°|(?:percent|rpm|spm|s/m|bpm|rpe|ftp|w|watts?|mph|kph|km/h|kgs?|lbs?|mm|cm|degrees?|incline|resistance|cadence|(?:strokes|beats)(?: per | a |/)min(?:ute)?)\\b)`,
+  `${VALUES}[ -]?(?:%|°|(?:percent|rpm|spm|s/m|bpm|rpe|ftp|w|watts?|mph|kph|km/h|kgs?|lbs?|mm|cm|degrees?|incline|resistance|cadence|${RATE_UNIT})\\b)`,
   // 8/10
   `(?:10|\\d(?:\\.5)?)(?:${TO}(?:10|\\d))?(?:/| out of )10${NUMBER_END}`,
   // 4:30/km, 2:05 split, 6:30 pm
@@ -55,7 +56,7 @@ const NOTES = [
   `(?:${DECIMAL}k?(?:${TO}|/))?${RACE}(?: race)? (?:pace|effort|speed|split)\\b`,
   `(?:@ ?|at )\\d+k\\b`,
   // RPE 8, zone 2, @ 24
-  `(?:@|(?:at|rpe|zones?|z|level|rate|rating|cadence|rpm|spm|incline|resistance|speed|gear|effort|intensity|damper|hr)(?: of| to|:)?) ?${VALUES}(?:/10)?${NOTE_END}(?!${LENGTH_UNIT}(?! pace))(?: (?:strokes|beats)(?: per | a |/)min(?:ute)?)?`,
+  `(?:@|(?:at|rpe|zones?|z|level|rate|rating|cadence|rpm|spm|incline|resistance|speed|gear|effort|intensity|damper|hr)(?: of| to|:)?) ?${VALUES}(?:/10)?${NOTE_END}(?!${LENGTH_UNIT}(?! pace))(?: ${RATE_UNIT})?`,
   // Round 2, #13
   `(?:(?:round|set|block|part|circuit|interval|station|exercise|step|phase|session|workout|week|day) #?|#)(?:\\d+|${NUMBER_WORD})${NOTE_END}(?![-–]\\d)`,
   // 90/90 stretch, figure 4, three-finger drag, 1-2 combo
@@ -67,7 +68,7 @@ const NOTES = [
 const COUNTS = [
   '^(?:rounds|sets|repeats|cycles): ?\\d+$',
   `(?:repeat(?:ed)? (?:for )?)?(?:${[
-    `${NUMBER}(?: ?${TIMES})? ?${COUNT_NOUN}(?: ?${TIMES}| of\\b)?`,
+    `${NUMBER}(?: ?${TIMES}| total)? ?${COUNT_NOUN}(?: ?${TIMES}| of\\b)?`,
     `${NUMBER} ?${TIMES}`,
     `${TRAILING_COUNT}(?!${TO}\\d+${NUMBER_END})(?: ${COUNT_NOUN})?`,
     'twice\\b',
