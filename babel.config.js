@@ -1,7 +1,8 @@
+// Xcode takes the domain for links from the last path component, which a closing slash would empty.
 function assertReleaseServerUrl(serverUrl) {
-  if (!/^https:\/\/[\w.-]+(:\d+)?\/?$/.test(serverUrl ?? '')) {
+  if (!/^https:\/\/[\w.-]+(:\d+)?$/.test(serverUrl ?? '')) {
     throw new Error(
-      `SAMETICK_SERVER_URL must be the server's https origin in a release build, such as https://timer.example.com; received ${JSON.stringify(serverUrl)}`,
+      `SAMETICK_SERVER_URL must be the server's https origin in a release build, with no closing slash, such as https://timer.example.com; received ${JSON.stringify(serverUrl)}`,
     );
   }
 }
