@@ -6,10 +6,13 @@ const LAYERS = [
   ['./src/input', './src/text', './src/export'],
   ['./src/services'],
   ['./src/redux'],
+  ['./src/context', './src/navigation/routes.ts'],
   ['./src/hooks'],
   ['./src/components'],
   ['./src/screens'],
-  ['./src/navigation'],
+  ['MainTabs.tsx', 'ScreenStack.tsx', 'linking.ts'].map(
+    name => `./src/navigation/${name}`,
+  ),
   ['./App.tsx'],
   ['./index.js', './web'],
 ];
@@ -31,7 +34,7 @@ const importZones = [
   { target: './backend', from: [...LAYERS.slice(1).flat(), ...TOOLING] },
   { target: LAYERS.flat(), from: ['./backend', ...TOOLING] },
   {
-    target: [...PORTABLE_SERVICES, ...LAYERS.slice(4, -1).flat()],
+    target: [...PORTABLE_SERVICES, ...LAYERS.slice(5, -1).flat()],
     from: PLATFORM_SERVICES,
     message: 'Only an entry point imports platform services.',
   },
@@ -108,6 +111,7 @@ module.exports = {
       files: [
         'protocol/**',
         'src/timer/**',
+        'src/session/**',
         ...PORTABLE_SERVICES.map(path => `${path}/**`),
       ],
       rules: {

@@ -1,39 +1,49 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { ToastHost } from './src/components/ToastHost';
-import { DARK_PALETTE, LIGHT_PALETTE } from './src/constants/theme';
-import { PaletteContext } from './src/hooks/usePalette';
-import { RuntimeContext } from './src/hooks/useRuntime';
+import { BrowserTabStatus } from './src/components/BrowserTabStatus';
+import { DialogHost } from './src/components/dialogs/DialogHost';
+import { PaletteProvider } from './src/components/PaletteProvider';
+import { ToastHost } from './src/components/toasts/ToastHost';
+import { RecordsContext, ServicesContext } from './src/context/appContexts';
 import { ScreenStack } from './src/navigation/ScreenStack';
-import { createRuntime, type Runtime } from './src/redux/runtime';
+import { restoreStoredState } from './src/redux/persistence';
+import { sessionActions } from './src/redux/slices/sessionSlice';
+import { createAppStore } from './src/redux/store';
+import { createRecordStores } from './src/services/storage/recordStores';
 import type { Services } from './src/types/services';
 
 export function App({ services }: { services: Services }): ReactNode {
-  const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
-  const [runtime, setRuntime] = useState<Runtime | null>(null);
+  const [records] = useState(() => createRecordStores(services));
+  const [store] = useState(() => createAppStore({ services, records }));
+  const [isRestored, setIsRestored] = useState(false);
   useEffect(() => {
-    void createRuntime(services).then(setRuntime);
-  }, [services]);
-  // Android can unmount the app and keep its JavaScript running.
-  useEffect(() => () => runtime?.controller.closeSession(), [runtime]);
+    void store.dispatch(restoreStoredState()).then(() => setIsRestored(true));
+    // Android can unmount the app and keep its JavaScript running.
+    return () => {
+      store.dispatch(sessionActions.setSession(null));
+    };
+  }, [store]);
 
   return (
-    runtime && (
-      <RuntimeContext value={runtime}>
-        <Provider store={runtime.store}>
-          <PaletteContext value={palette}>
-            <SafeAreaProvider>
-              <StatusBar
-                barStyle={palette.isDark ? 'light-content' : 'dark-content'}
-              />
-              <ScreenStack />
-              <ToastHost />
-            </SafeAreaProvider>
-          </PaletteContext>
-        </Provider>
-      </RuntimeContext>
+    isRestored && (
+      <ServicesContext value={services}>
+        <RecordsContext value={records}>
+          <Provider store={store}>
+            <PaletteProvider>
+              <SafeAreaProvider>
+                <DialogHost>
+                  <ScreenStack />
+                </DialogHost>
+                <ToastHost />
+                {services.appWindow && (
+                  <BrowserTabStatus appWindow={services.appWindow} />
+                )}
+              </SafeAreaProvider>
+            </PaletteProvider>
+          </Provider>
+        </RecordsContext>
+      </ServicesContext>
     )
   );
 }

@@ -2,7 +2,11 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/support/chromium';
 
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: [
+    { name: 'behaviour', testDir: 'test/browser' },
+    { name: 'matrix', testDir: 'test/matrix' },
+  ],
+  workers: '100%',
   fullyParallel: true,
   forbidOnly: true,
   timeout: 90_000,
@@ -13,6 +17,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     launchOptions: {
       executablePath: findChromium(),
+      ignoreDefaultArgs: ['--disable-back-forward-cache'],
       // Gives the loopback server a name that is not a secure context, like a LAN address.
       args: [
         '--host-resolver-rules=MAP lan.test 127.0.0.1',

@@ -1,9 +1,10 @@
 /** Messages from a host or a guest to the relay. */
 import * as v from 'valibot';
-import { controlEventSchema, REFUSAL_REASONS } from './controlEvent';
+import { controlEventSchema } from './controlEvent';
 import {
   codeSchema,
   counterSchema,
+  createListSchema,
   displayNameSchema,
   identifierSchema,
   timestampSchema,
@@ -12,7 +13,7 @@ import { MAX_STATE_RECIPIENT_COUNT } from './limits';
 import { parseJson } from './parseJson';
 import { sessionStateSchema } from './sessionState';
 
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
 export const RELAY_PATH = '/relay';
 
 export const roleSchema = v.picklist(['host', 'guest']);
@@ -27,8 +28,12 @@ const joinSchema = v.object({
   protocol: v.optional(counterSchema),
   /** Identifies one tab or app launch. Never disclosed to other participants. */
   clientId: v.optional(identifierSchema),
+  /** A guest's secret, from which the relay derives its participant id. */
+  deviceSecret: v.optional(identifierSchema),
   /** The host's secret. */
   hostKey: v.optional(identifierSchema),
+  /** A host cannot replace a connected host that has a higher value. */
+  hostEpoch: v.optional(counterSchema),
   /** Selects the room that a rejoining guest was in. */
   hostTag: v.optional(identifierSchema),
 });
@@ -37,11 +42,20 @@ export type JoinMessage = v.InferOutput<typeof joinSchema>;
 export const stateSchema = v.object({
   type: v.literal('state'),
   state: sessionStateSchema,
-  /** Connection ids of the recipients. Absent means every guest. */
+  /**
+   * When present, the state's laps and authors are only those that changed since
+   * this version, and unversioned guests don't receive the message.
+   */
+  baseVersion: v.optional(counterSchema),
+  /** Connection ids, or the guests that sent no protocol version. Absent means every guest. */
   to: v.optional(
-    v.pipe(v.array(identifierSchema), v.maxLength(MAX_STATE_RECIPIENT_COUNT)),
+    v.union([
+      createListSchema(identifierSchema, MAX_STATE_RECIPIENT_COUNT),
+      v.literal('unversioned'),
+    ]),
   ),
 });
+export type StateMessage = v.InferOutput<typeof stateSchema>;
 
 export const controlSchema = v.object({
   type: v.literal('control'),
@@ -68,21 +82,11 @@ export const pongSchema = v.object({
       rate: v.pipe(v.number(), v.minValue(-1e-3), v.maxValue(1e-3)),
     }),
   ),
-  epoch: v.optional(counterSchema),
+  /** Changes when `hostTime` may not continue from earlier pongs. */
+  timelineId: v.optional(identifierSchema),
+  /** The version of the latest broadcast. */
   version: v.optional(counterSchema),
 });
-
-export const ackSchema = v.object({
-  type: v.literal('ack'),
-  to: identifierSchema,
-  eventId: identifierSchema,
-  result: v.picklist(['applied', 'stale', 'refused']),
-  reason: v.optional(v.picklist(REFUSAL_REASONS)),
-  /** The host's epoch and version after it handled the event. */
-  epoch: counterSchema,
-  version: counterSchema,
-});
-export type AckMessage = v.InferOutput<typeof ackSchema>;
 
 const clientMessageSchema = v.variant('type', [
   joinSchema,
@@ -90,8 +94,9 @@ const clientMessageSchema = v.variant('type', [
   controlSchema,
   pingSchema,
   pongSchema,
-  ackSchema,
+
   v.object({ type: v.literal('resync') }),
+  v.object({ type: v.literal('rename'), displayName: displayNameSchema }),
   /** Requests an immediate `heartbeat` that echoes `t0`. Allowed before `join`. */
   v.object({ type: v.literal('heartbeat'), t0: timestampSchema }),
   v.object({ type: v.literal('leave') }),

@@ -3,7 +3,10 @@ import {
   MAX_CODE_UNITS_PER_GRAPHEME,
   MAX_DISPLAY_NAME_LENGTH,
   MAX_DURATION_MS,
+  MAX_LAP_NAME_LENGTH,
+  MAX_TITLE_LENGTH,
   MIN_DURATION_MS,
+  NAME_BUDGET_CODE_UNITS,
   type IntegerRange,
 } from './limits';
 import { isSessionCode } from './sessionCode';
@@ -23,6 +26,19 @@ export function createTextSchema(
     v.string(),
     v.maxLength(maxGraphemeCount * MAX_CODE_UNITS_PER_GRAPHEME),
   );
+}
+
+export function createListSchema<Item extends v.GenericSchema>(
+  itemSchema: Item,
+  maxLength: number,
+): v.GenericSchema<v.InferInput<Item>[], v.InferOutput<Item>[]> {
+  return v.pipe(v.array(itemSchema), v.maxLength(maxLength));
+}
+
+export function fitsNameBudget(
+  names: readonly (string | undefined)[],
+): boolean {
+  return JSON.stringify(names.join('')).length <= NAME_BUDGET_CODE_UNITS;
 }
 
 export const counterSchema = createIntegerSchema({
@@ -46,3 +62,5 @@ export const timestampSchema = v.pipe(
 export const identifierSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 export const codeSchema = v.pipe(v.string(), v.check(isSessionCode));
 export const displayNameSchema = createTextSchema(MAX_DISPLAY_NAME_LENGTH);
+export const lapNameSchema = createTextSchema(MAX_LAP_NAME_LENGTH);
+export const titleSchema = v.nullable(createTextSchema(MAX_TITLE_LENGTH));

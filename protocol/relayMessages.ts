@@ -1,7 +1,6 @@
 /** Messages from the relay to a host or a guest. */
 import * as v from 'valibot';
 import {
-  ackSchema,
   controlSchema,
   pingSchema,
   pongSchema,
@@ -10,12 +9,14 @@ import {
 } from './clientMessages';
 import {
   counterSchema,
+  createListSchema,
   displayNameSchema,
   identifierSchema,
   timestampSchema,
 } from './fieldSchemas';
 import { MAX_PRESENCE_LIST_LENGTH } from './limits';
 import { parseJson } from './parseJson';
+import { authorSchema } from './run';
 
 const ERROR_REASONS = [
   'malformed-message',
@@ -34,6 +35,8 @@ const ERROR_REASONS = [
 export type ErrorReason = (typeof ERROR_REASONS)[number];
 
 const participantSchema = v.object({
+  /** Unlike `deviceId`, it cannot be claimed by another device. */
+  participantId: identifierSchema,
   deviceId: identifierSchema,
   displayName: displayNameSchema,
   role: roleSchema,
@@ -49,9 +52,13 @@ const relayMessageSchema = v.variant('type', [
     type: v.literal('presence'),
     /** Host first. Omitted from an update that leaves a full list unchanged. */
     participants: v.optional(
-      v.pipe(v.array(participantSchema), v.maxLength(MAX_PRESENCE_LIST_LENGTH)),
+      createListSchema(participantSchema, MAX_PRESENCE_LIST_LENGTH),
     ),
     count: counterSchema,
+    /** Guests that sent no protocol version. */
+    unversionedCount: counterSchema,
+    /** The recipient's own. Sent in the reply to `join`. */
+    participantId: v.optional(identifierSchema),
     hostTag: identifierSchema,
     hostConnected: v.boolean(),
     /** False while an earlier claimant of the same code receives new guests. */
@@ -60,11 +67,10 @@ const relayMessageSchema = v.variant('type', [
     publicUrl: v.optional(v.pipe(v.string(), v.regex(/^https?:\/\/[^\s/]+$/))),
   }),
   stateSchema,
-  ackSchema,
   v.object({
     ...controlSchema.entries,
     ...senderEntries,
-    displayName: displayNameSchema,
+    author: authorSchema,
   }),
   v.object({
     ...pingSchema.entries,

@@ -1,122 +1,82 @@
 import * as v from 'valibot';
+import { CONTROL_TYPES } from './controlEvent';
 import {
   codeSchema,
   counterSchema,
-  createIntegerSchema,
-  createTextSchema,
-  displayNameSchema,
-  durationSchema,
+  createListSchema,
   identifierSchema,
-  timestampSchema,
+  titleSchema,
 } from './fieldSchemas';
 import {
-  CYCLE_RANGE,
-  MAX_EXERCISE_COUNT,
-  MAX_EXERCISE_NAME_LENGTH,
-  MAX_LAP_AUTHOR_COUNT,
+  MAX_APPLIED_EVENT_ID_COUNT,
+  MAX_CONTROLLER_COUNT,
   MAX_LAP_COUNT,
-  MAX_TITLE_LENGTH,
-  ROUND_RANGE,
-  SET_RANGE,
 } from './limits';
+import {
+  authorSchema,
+  extensionsSchema,
+  runHistorySchema,
+  runLapSchema,
+  timingSchema,
+} from './run';
+import { hasRequiredConfig, timerSetupEntries } from './timerSetup';
 
-export const TIMER_MODES = [
-  'stopwatch',
-  'countdown',
-  'interval',
-  'pomodoro',
-  'lap',
-] as const;
-export type TimerMode = (typeof TIMER_MODES)[number];
-
-const optionalDurationSchema = v.optional(durationSchema);
-
-const modeConfigSchema = v.object({
-  durationMs: optionalDurationSchema,
-  workMs: optionalDurationSchema,
-  restMs: optionalDurationSchema,
-  rounds: v.optional(createIntegerSchema(ROUND_RANGE)),
-  warmupMs: optionalDurationSchema,
-  cooldownMs: optionalDurationSchema,
-  sets: v.optional(createIntegerSchema(SET_RANGE)),
-  setBreakMs: optionalDurationSchema,
-  exercises: v.optional(
-    v.pipe(
-      v.array(createTextSchema(MAX_EXERCISE_NAME_LENGTH)),
-      v.maxLength(MAX_EXERCISE_COUNT),
-    ),
-  ),
-  focusMs: optionalDurationSchema,
-  shortBreakMs: optionalDurationSchema,
-  longBreakMs: optionalDurationSchema,
-  cyclesBeforeLong: v.optional(createIntegerSchema(CYCLE_RANGE)),
-});
-export type ModeConfig = v.InferOutput<typeof modeConfigSchema>;
-
-export interface TimerSetup {
-  mode: TimerMode;
-  config: ModeConfig;
-}
-
-export const timerSetupEntries = {
-  mode: v.picklist(TIMER_MODES),
-  config: modeConfigSchema,
-};
-
-const REQUIRED_CONFIG_KEYS: Record<TimerMode, (keyof ModeConfig)[]> = {
-  stopwatch: [],
-  countdown: ['durationMs'],
-  interval: ['workMs', 'rounds'],
-  pomodoro: ['focusMs', 'shortBreakMs', 'longBreakMs', 'cyclesBeforeLong'],
-  lap: [],
-};
-
-export function hasRequiredConfig({ mode, config }: TimerSetup): boolean {
-  return REQUIRED_CONFIG_KEYS[mode].every(key => config[key] !== undefined);
-}
-
-const lapSchema = v.object({
-  /** 1-based position in time order. */
-  index: counterSchema,
-  totalMs: counterSchema,
-  lapMs: counterSchema,
+const appliedControlSchema = v.object({
+  eventId: identifierSchema,
+  type: v.picklist(CONTROL_TYPES),
+  author: authorSchema,
   byDeviceId: identifierSchema,
 });
-export type Lap = v.InferOutput<typeof lapSchema>;
+export type AppliedControl = v.InferOutput<typeof appliedControlSchema>;
 
-const lapAuthorSchema = v.object({
-  deviceId: identifierSchema,
-  displayName: displayNameSchema,
+/** The fields that outlive a run. Those that the plain protocol lacks have defaults. */
+export const sessionFieldsSchema = v.object({
+  code: codeSchema,
+  title: titleSchema,
+  guestsCanControl: v.boolean(),
+  version: counterSchema,
+  hostId: identifierSchema,
+  /** Identifies the tab or app launch that hosts. A later one has a higher value. */
+  hostEpoch: v.optional(counterSchema, 0),
+  /** Incremented when the host's clock is adjusted. */
+  clockEpoch: v.optional(counterSchema, 0),
+  /** Participants who may control while `guestsCanControl` is false. */
+  controllerIds: v.optional(
+    createListSchema(identifierSchema, MAX_CONTROLLER_COUNT),
+    [],
+  ),
+  /** The latest control that changed the timer, as opposed to its laps. */
+  lastControl: v.optional(v.nullable(appliedControlSchema), null),
+  /** Recent controls, oldest first. A lap is recognised by its own id instead. */
+  appliedEventIds: v.optional(
+    createListSchema(identifierSchema, MAX_APPLIED_EVENT_ID_COUNT),
+    [],
+  ),
+  isEnded: v.optional(v.boolean(), false),
 });
-export type LapAuthor = v.InferOutput<typeof lapAuthorSchema>;
+export type SessionFields = v.InferOutput<typeof sessionFieldsSchema>;
+
+const numberedLapSchema = v.object({
+  ...v.partial(runLapSchema, ['id', 'atMs', 'authorId']).entries,
+  /** 1-based position in time order. */
+  index: counterSchema,
+  lapMs: counterSchema,
+});
 
 export const sessionStateSchema = v.pipe(
   v.object({
+    ...sessionFieldsSchema.entries,
     ...timerSetupEntries,
-    code: codeSchema,
-    status: v.picklist(['idle', 'running', 'paused', 'finished']),
-    /** Host time of the creation, or of the latest start, skip, reset or finish. */
-    anchorMs: timestampSchema,
-    /** Elapsed time at `anchorMs` while running; the elapsed time otherwise. */
-    accumulatedMs: counterSchema,
-    laps: v.pipe(v.array(lapSchema), v.maxLength(MAX_LAP_COUNT)),
-    guestsCanControl: v.boolean(),
-    title: v.nullable(createTextSchema(MAX_TITLE_LENGTH)),
-    version: counterSchema,
-    hostId: identifierSchema,
-    /** Incremented when the host resumes or its clock steps. */
-    epoch: v.optional(counterSchema, 0),
-    /** Incremented by a reset. */
-    runId: v.optional(counterSchema, 0),
-    /** Incremented by a start. */
-    startCount: v.optional(counterSchema, 0),
-    /** Names for `laps[].byDeviceId`, which outlive the authors' presence. */
-    lapAuthors: v.optional(
-      v.pipe(v.array(lapAuthorSchema), v.maxLength(MAX_LAP_AUTHOR_COUNT)),
-      () => [],
-    ),
+    ...timingSchema.entries,
+    /** Only the laps that count. */
+    laps: createListSchema(numberedLapSchema, MAX_LAP_COUNT),
+    struckLaps: v.optional(createListSchema(runLapSchema, MAX_LAP_COUNT), []),
+    authors: v.optional(createListSchema(authorSchema, MAX_LAP_COUNT), []),
+    extensions: v.optional(extensionsSchema, []),
+    runId: v.optional(identifierSchema, 'run'),
+    /** What `status`, `anchorMs` and `accumulatedMs` were derived from. */
+    history: v.optional(runHistorySchema),
   }),
   v.check(state => hasRequiredConfig(state)),
 );
 export type SessionState = v.InferOutput<typeof sessionStateSchema>;
-export type TimerStatus = SessionState['status'];

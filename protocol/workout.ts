@@ -5,7 +5,12 @@ import {
   createTextSchema,
   durationSchema,
 } from './fieldSchemas';
-import { MAX_STEP_COUNT, MAX_STEP_NAME_LENGTH, ROUND_RANGE } from './limits';
+import {
+  MAX_BLOCK_DEPTH,
+  MAX_STEP_COUNT,
+  MAX_STEP_NAME_LENGTH,
+  ROUND_RANGE,
+} from './limits';
 
 export const STEP_KINDS = [
   'work',
@@ -64,6 +69,6 @@ function createItemsSchema(maxDepth: number): v.GenericSchema<WorkoutItem[]> {
 }
 
 export const workoutSchema = v.pipe(
-  createItemsSchema(2),
+  createItemsSchema(MAX_BLOCK_DEPTH),
   v.check(items => listSteps(items).length <= MAX_STEP_COUNT),
 );

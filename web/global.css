@@ -21,6 +21,16 @@ body,
   margin: 0;
 }
 
+:root {
+  color-scheme: light dark;
+}
+:root[data-theme='light'] {
+  color-scheme: light;
+}
+:root[data-theme='dark'] {
+  color-scheme: dark;
+}
+
 /* The page colours of src/constants/theme.ts, shown until the app has loaded. */
 body {
   overflow: hidden;

@@ -24,9 +24,7 @@ export function chargeMessage(
   sender: Member | null,
   message: ClientMessage | null,
 ): boolean {
-  const isReply =
-    (message?.type === 'pong' || message?.type === 'ack') &&
-    message.to !== undefined;
+  const isReply = message?.type === 'pong' && message.to !== undefined;
   if (isReply && sender && sender.unansweredCount > 0) {
     sender.unansweredCount -= 1;
     return true;

@@ -1,11 +1,11 @@
 import type { Participant } from '../../protocol/relayMessages';
-import type { Room } from './room';
+import type { RequestAllowance } from '../limits/requestRate';
 
 /** A serialised message, in whichever form the transport writes fastest. */
 export type Frame = string | Uint8Array;
 
 /** One socket, as the room logic sees it. */
-export interface Connection {
+export interface Connection extends RequestAllowance {
   /** The key under which per-address limits count this socket. */
   readonly address: string;
   /** Set by a successful `join`. */
@@ -22,8 +22,13 @@ export interface Member {
   readonly clientId: string | undefined;
   readonly connection: Connection;
   readonly participant: Participant;
-  readonly room: Room;
-  /** For a host: forwarded pings and controls that it has not answered yet. */
+  /** With `hostTag`, the key of its room. */
+  readonly code: string;
+  readonly hostTag: string;
+  /** Whether its `join` named a protocol version. */
+  readonly isVersioned: boolean;
+  readonly hostEpoch: number;
+  /** For a host: forwarded pings that it has not answered yet. */
   unansweredCount: number;
 }
 

@@ -5,10 +5,11 @@ import {
   type Role,
 } from '../../protocol/clientMessages';
 import type { ErrorReason, RelayMessage } from '../../protocol/relayMessages';
+import { HOST_PARTICIPANT_ID } from '../../protocol/run';
 import type { Connection, Member, RelayEnvironment } from './connection';
 import type { Room } from './room';
 import { RoomRegistry } from './roomRegistry';
-import { routeMessage } from './routing';
+import { requestState, routeMessage } from './routing';
 
 /** Limits how many distinct codes one address can probe. */
 export interface CodeLimiter {
@@ -43,10 +44,8 @@ export class Relay {
       this.sendHeartbeat(connection, message.t0);
     } else if (message.type === 'leave') {
       this.removeConnection(connection);
-    } else if (!connection.member) {
-      this.sendError(connection, 'not-joined');
-    } else if (!routeMessage(connection.member, message, this.environment)) {
-      this.sendError(connection, 'not-allowed');
+    } else {
+      this.handleMemberMessage(connection, message);
     }
   }
 
@@ -68,63 +67,100 @@ export class Relay {
 
   removeConnection(connection: Connection): void {
     const { member } = connection;
-    if (!member) {
-      return;
+    const room = this.findMemberRoom(member);
+    if (member && room) {
+      this.removeMember(room, member);
+      if (room.memberCount === 0) {
+        this.registry.deleteRoom(room);
+      }
     }
-    this.removeMember(member);
-    if (member.room.memberCount === 0) {
-      this.registry.deleteRoom(member.room);
+  }
+
+  private findMemberRoom(member: Member | null): Room | undefined {
+    return member
+      ? this.registry.findRoom(member.code, member.hostTag)
+      : undefined;
+  }
+
+  private handleMemberMessage(
+    connection: Connection,
+    message: ClientMessage,
+  ): void {
+    const { member } = connection;
+    const room = this.findMemberRoom(member);
+    if (!member || !room) {
+      this.sendError(connection, 'not-joined');
+    } else if (message.type === 'rename') {
+      room.renameMember(member, message.displayName);
+    } else if (!routeMessage(room, member, message, this.environment)) {
+      this.sendError(connection, 'not-allowed');
     }
   }
 
   private handleJoin(connection: Connection, join: JoinMessage): void {
     const { member } = connection;
-    if (member) {
-      // Clients repeat a join until it is answered. The room and the role never change.
-      if (
-        member.room.code === join.code &&
-        member.participant.role === join.role
-      ) {
-        this.answerJoin(member);
+    const room = this.findMemberRoom(member);
+    if (member && room) {
+      // Clients repeat a join until it succeeds. The room and the role never change.
+      if (member.code === join.code && member.participant.role === join.role) {
+        this.answerJoin(room, member);
       } else {
         this.sendError(connection, 'already-joined');
       }
-      return;
-    }
-    if ((join.protocol ?? PROTOCOL_VERSION) !== PROTOCOL_VERSION) {
+    } else if ((join.protocol ?? PROTOCOL_VERSION) !== PROTOCOL_VERSION) {
       this.sendError(connection, 'unsupported-protocol');
-      return;
-    }
-
-    const { address } = connection;
-    const { code, role } = join;
-    const claimedTag = role === 'host' ? this.deriveHostTag(join) : undefined;
-    const hostTag = claimedTag ?? join.hostTag;
-    const room = this.registry.findRoom(code, hostTag);
-
-    if (this.codeLimiter.isBlocked(address, role, code)) {
-      // A matching tag, or a member behind the same router, shows that this is not a guess.
-      const isKnownRoom =
-        room && (hostTag !== undefined || room.hasMemberAtAddress(address));
-      if (!isKnownRoom) {
-        this.sendError(connection, 'too-many-codes');
-        return;
-      }
-    }
-    if (room) {
-      this.admitMember(connection, join, room);
-      return;
-    }
-    this.codeLimiter.recordProbe(address, role, code);
-    if (claimedTag) {
-      this.admitMember(
-        connection,
-        join,
-        this.registry.createRoom(code, claimedTag),
-      );
+    } else if (join.role === 'host') {
+      this.admitHost(connection, join);
     } else {
+      this.admitGuest(connection, join);
+    }
+  }
+
+  private admitHost(connection: Connection, join: JoinMessage): void {
+    const hostTag = this.deriveHostTag(join);
+    const room =
+      this.registry.findRoom(join.code, hostTag) ??
+      this.registry.createRoom(join.code, hostTag);
+    if (room.host && room.host.hostEpoch > (join.hostEpoch ?? 0)) {
+      this.refuseConnection(connection, 'replaced');
+    } else {
+      this.admitMember(connection, join, room);
+    }
+  }
+
+  private admitGuest(connection: Connection, join: JoinMessage): void {
+    const { address } = connection;
+    const { code, hostTag } = join;
+    const room = this.registry.findRoom(code, hostTag);
+    // A tag, or a member behind the same router, shows that this is not a guess.
+    const isGuess = hostTag === undefined;
+    if (
+      isGuess &&
+      this.codeLimiter.isBlocked(address, 'guest', code) &&
+      !room?.hasMemberAtAddress(address)
+    ) {
+      this.sendError(connection, 'too-many-codes');
+    } else if (room) {
+      this.admitMember(connection, join, room);
+    } else {
+      if (isGuess) {
+        this.codeLimiter.recordProbe(address, 'guest', code);
+      }
       this.sendError(connection, 'unknown-code');
     }
+  }
+
+  /** Opens `room` to new guests. Returns the reason if that fails. Past the limit, the reason reveals nothing about the code. */
+  private claimCode(room: Room, address: string): ErrorReason | null {
+    if (room.acceptsNewGuests) {
+      return null;
+    }
+    if (this.codeLimiter.isBlocked(address, 'host', room.code)) {
+      return 'too-many-codes';
+    }
+    this.codeLimiter.recordProbe(address, 'host', room.code);
+    room.acceptsNewGuests = !this.registry.findRoom(room.code);
+    return room.acceptsNewGuests ? null : 'code-taken';
   }
 
   private deriveHostTag({ hostKey, deviceId }: JoinMessage): string {
@@ -133,18 +169,35 @@ export class Relay {
     );
   }
 
+  /** Without a secret there is nothing to prove, so the id lasts only as long as the connection. */
+  private deriveParticipantId(
+    { role, code, deviceSecret }: JoinMessage,
+    connectionId: string,
+  ): string {
+    if (role === 'host') {
+      return HOST_PARTICIPANT_ID;
+    }
+    const { hashSecret, relayId } = this.environment;
+    return hashSecret(
+      deviceSecret
+        ? `guest:${code}:${deviceSecret}`
+        : `connection:${relayId}:${connectionId}`,
+    );
+  }
+
   private admitMember(
     connection: Connection,
     join: JoinMessage,
     room: Room,
   ): void {
-    const { deviceId, displayName, role, clientId } = join;
+    const { deviceId, displayName, role, clientId, hostEpoch = 0 } = join;
+
     const replacedMember =
       role === 'host'
         ? room.host
         : clientId && room.guestsByClientId.get(clientId);
     if (replacedMember) {
-      this.removeMember(replacedMember);
+      this.removeMember(room, replacedMember);
       this.refuseConnection(replacedMember.connection, 'replaced');
     }
 
@@ -155,32 +208,44 @@ export class Relay {
       connectionId,
       clientId,
       connection,
-      room,
-      participant: { deviceId, displayName, role, joinedAt },
+      code: room.code,
+      hostTag: room.hostTag,
+      participant: {
+        participantId: this.deriveParticipantId(join, connectionId),
+        deviceId,
+        displayName,
+        role,
+        joinedAt,
+      },
+      isVersioned: join.protocol !== undefined,
+      hostEpoch,
       unansweredCount: 0,
     };
     room.addMember(connection.member);
-    this.answerJoin(connection.member);
+    this.answerJoin(room, connection.member);
   }
 
-  private answerJoin(member: Member): void {
-    const { connection, connectionId, room } = member;
-    const { role } = member.participant;
-    if (role === 'host' && !room.acceptsNewGuests) {
-      // The host keeps this room, so that its own guests can rejoin by tag.
-      this.sendError(connection, 'code-taken');
+  private answerJoin(room: Room, member: Member): void {
+    const { connection, participant } = member;
+    if (participant.role === 'guest') {
+      room.sendPresence(member);
+      requestState(room, member, 'joined', this.environment.getNowMs());
       return;
     }
-    room.sendPresence(member);
-    if (role === 'guest') {
-      room.sendToHost({ type: 'joined', from: connectionId });
+    // A host whose claim fails keeps its room, so that its own guests can rejoin by tag.
+    const claimError = this.claimCode(room, connection.address);
+    if (claimError) {
+      this.sendError(connection, claimError);
+    }
+    if (!claimError || room.guests.size > 0) {
+      room.sendPresence(member);
     }
   }
 
-  private removeMember(member: Member): void {
+  private removeMember(room: Room, member: Member): void {
     member.connection.member = null;
-    member.room.removeMember(member);
-    member.room.sendToHost({ type: 'leave', from: member.connectionId });
+    room.removeMember(member);
+    room.sendToHost({ type: 'leave', from: member.connectionId });
   }
 
   private sendError(connection: Connection, reason: ErrorReason): void {

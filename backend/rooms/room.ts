@@ -13,9 +13,12 @@ const MAX_PRESENCE_DELAY_MS = 2000;
 /** The sockets of one session. It holds no timer state. */
 export class Room {
   host: Member | null = null;
+  /** While false, only `hostTag` leads here. */
+  acceptsNewGuests = false;
   /** Keyed by connection id, in join order. */
   readonly guests = new Map<string, Member>();
   readonly guestsByClientId = new Map<string, Member>();
+  private unversionedCount = 0;
   private listFragment: Frame | null = null;
   private isListUnannounced = false;
   private cancelPresenceUpdate: (() => void) | null = null;
@@ -23,7 +26,7 @@ export class Room {
   constructor(
     readonly code: string,
     readonly hostTag: string,
-    public acceptsNewGuests: boolean,
+
     private readonly environment: RelayEnvironment,
   ) {}
 
@@ -36,6 +39,7 @@ export class Room {
       this.host = member;
     } else {
       this.guests.set(member.connectionId, member);
+      this.unversionedCount += member.isVersioned ? 0 : 1;
       if (member.clientId) {
         this.guestsByClientId.set(member.clientId, member);
       }
@@ -56,6 +60,7 @@ export class Room {
       this.host = null;
     } else {
       this.guests.delete(member.connectionId);
+      this.unversionedCount -= member.isVersioned ? 0 : 1;
       if (member.clientId) {
         this.guestsByClientId.delete(member.clientId);
       }
@@ -65,6 +70,14 @@ export class Room {
     } else {
       this.cancelPresenceUpdate?.();
       this.cancelPresenceUpdate = null;
+    }
+  }
+
+  renameMember({ participant }: Member, displayName: string): void {
+    participant.displayName = displayName;
+    if (this.listParticipants().includes(participant)) {
+      this.invalidateList();
+      this.schedulePresenceUpdate();
     }
   }
 
@@ -98,14 +111,24 @@ export class Room {
     }
   }
 
+  sendToGuestsByProtocol(message: RelayMessage, isVersioned: boolean): void {
+    const frame = this.environment.encodeBroadcast(JSON.stringify(message));
+    for (const guest of this.guests.values()) {
+      if (guest.isVersioned === isVersioned) {
+        guest.connection.send(frame);
+      }
+    }
+  }
+
   /** Answers a joiner. The list is encoded once and sent as a fragment, because most joiners get the same one. */
-  sendPresence({ connection }: Member): void {
+  sendPresence({ connection, participant }: Member): void {
     const { publicUrl, encodeBroadcast } = this.environment;
     this.listFragment ??= encodeBroadcast(
       `,"participants":${JSON.stringify(this.listParticipants())}}`,
     );
     const summary = JSON.stringify({
       publicUrl,
+      participantId: participant.participantId,
       ...this.createPresenceSummary(),
     });
     connection.sendInFragments(summary.slice(0, -1), this.listFragment);
@@ -138,6 +161,7 @@ export class Room {
     return {
       type: 'presence',
       count: this.memberCount,
+      unversionedCount: this.unversionedCount,
       hostTag: this.hostTag,
       hostConnected: this.host !== null,
       acceptsNewGuests: this.acceptsNewGuests,

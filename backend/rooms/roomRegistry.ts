@@ -2,8 +2,8 @@ import type { RelayEnvironment } from './connection';
 import { Room } from './room';
 
 /**
- * Maps a code to its rooms, in claim order. A code has several rooms when
- * another host claimed it before its original host reconnected.
+ * Maps a code to its rooms. A code has several when another host claimed it before
+ * its original host reconnected. At most one of them accepts new guests.
  */
 export class RoomRegistry {
   private readonly roomsByCode = new Map<string, Room[]>();
@@ -14,17 +14,20 @@ export class RoomRegistry {
     return this.roomsByCode.size;
   }
 
-  /** Returns the first claimant's room when `hostTag` is undefined. */
-  findRoom(code: string, hostTag: string | undefined): Room | undefined {
+  /** Returns the room that accepts new guests when `hostTag` is undefined. */
+  findRoom(code: string, hostTag?: string): Room | undefined {
     return this.roomsByCode
       .get(code)
-      ?.find(room => hostTag === undefined || room.hostTag === hostTag);
+      ?.find(room =>
+        hostTag === undefined
+          ? room.acceptsNewGuests
+          : room.hostTag === hostTag,
+      );
   }
 
   createRoom(code: string, hostTag: string): Room {
-    const rooms = this.roomsByCode.get(code) ?? [];
-    const room = new Room(code, hostTag, rooms.length === 0, this.environment);
-    this.roomsByCode.set(code, [...rooms, room]);
+    const room = new Room(code, hostTag, this.environment);
+    this.roomsByCode.set(code, [...(this.roomsByCode.get(code) ?? []), room]);
     return room;
   }
 
@@ -33,15 +36,10 @@ export class RoomRegistry {
     const rooms = (this.roomsByCode.get(code) ?? []).filter(
       room => room !== deletedRoom,
     );
-    const [firstRoom] = rooms;
-    if (!firstRoom) {
+    if (rooms.length === 0) {
       this.roomsByCode.delete(code);
-      return;
-    }
-    this.roomsByCode.set(code, rooms);
-    if (!firstRoom.acceptsNewGuests) {
-      firstRoom.acceptsNewGuests = true;
-      firstRoom.schedulePresenceUpdate();
+    } else {
+      this.roomsByCode.set(code, rooms);
     }
   }
 }

@@ -1,54 +1,91 @@
-import type { ClientMessage } from '../../protocol/clientMessages';
-import type { RelayMessage } from '../../protocol/relayMessages';
+import type {
+  ClientMessage,
+  StateMessage,
+} from '../../protocol/clientMessages';
+import { tryChargeRequest } from '../limits/requestRate';
 import type { Member, RelayEnvironment } from './connection';
 import type { Room } from './room';
 
-function forwardRequest(room: Room, message: RelayMessage): void {
-  if (room.host) {
+/** Asks the host for its state on behalf of `guest`. */
+export function requestState(
+  room: Room,
+  guest: Member,
+  type: 'joined' | 'resync',
+  nowMs: number,
+): void {
+  if (room.host && tryChargeRequest(guest.connection, 'stateRefillMs', nowMs)) {
+    room.sendToHost({ type, from: guest.connectionId });
+  }
+}
+
+function forwardPing(
+  room: Room,
+  guest: Member,
+  t0: number,
+  nowMs: number,
+): void {
+  if (room.host && tryChargeRequest(guest.connection, 'pongRefillMs', nowMs)) {
     room.host.unansweredCount += 1;
-    room.sendToHost(message);
+    room.sendToHost({
+      type: 'ping',
+      t0,
+      from: guest.connectionId,
+      relayPingTime: nowMs,
+    });
   }
 }
 
 function routeGuestMessage(
+  room: Room,
   guest: Member,
   message: ClientMessage,
   environment: RelayEnvironment,
 ): boolean {
-  const { room, participant, connectionId: from } = guest;
+  const { participant, connectionId: from } = guest;
   switch (message.type) {
     case 'ping':
-      forwardRequest(room, {
-        type: 'ping',
-        t0: message.t0,
-        from,
-        relayPingTime: environment.getNowMs(),
-      });
+      forwardPing(room, guest, message.t0, environment.getNowMs());
       return true;
     case 'control':
-      forwardRequest(room, {
+      room.sendToHost({
         type: 'control',
         event: { ...message.event, byDeviceId: participant.deviceId },
-        displayName: participant.displayName,
+        author: {
+          id: participant.participantId,
+          displayName: participant.displayName,
+        },
         from,
       });
       return true;
     case 'resync':
-      room.sendToHost({ type: 'resync', from });
+      requestState(room, guest, 'resync', environment.getNowMs());
       return true;
     default:
       return false;
   }
 }
 
+function routeState(
+  room: Room,
+  { state, baseVersion, to }: StateMessage,
+): void {
+  if (baseVersion !== undefined) {
+    room.sendToGuestsByProtocol({ type: 'state', state, baseVersion }, true);
+  } else if (to === 'unversioned') {
+    room.sendToGuestsByProtocol({ type: 'state', state }, false);
+  } else {
+    room.sendToGuests({ type: 'state', state }, to);
+  }
+}
+
 function routeHostMessage(
-  { room }: Member,
+  room: Room,
   message: ClientMessage,
   environment: RelayEnvironment,
 ): boolean {
   switch (message.type) {
     case 'state':
-      room.sendToGuests({ type: 'state', state: message.state }, message.to);
+      routeState(room, message);
       return true;
     case 'pong':
       room.sendToGuests(
@@ -61,9 +98,7 @@ function routeHostMessage(
         message.to === undefined ? undefined : [message.to],
       );
       return true;
-    case 'ack':
-      room.sendToGuests(message, [message.to]);
-      return true;
+
     default:
       return false;
   }
@@ -71,11 +106,12 @@ function routeHostMessage(
 
 /** Returns false when the sender's role may not send `message`. */
 export function routeMessage(
+  room: Room,
   sender: Member,
   message: ClientMessage,
   environment: RelayEnvironment,
 ): boolean {
   return sender.participant.role === 'host'
-    ? routeHostMessage(sender, message, environment)
-    : routeGuestMessage(sender, message, environment);
+    ? routeHostMessage(room, message, environment)
+    : routeGuestMessage(room, sender, message, environment);
 }

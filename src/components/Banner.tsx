@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePalette } from '../hooks/usePalette';
 import { useStyles } from './Banner.styles';
 import type { Tint } from './IconTile';
@@ -24,6 +25,7 @@ export function Banner({
 }: BannerProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  useAnnouncement(title);
   return (
     <View
       role="alert"
@@ -38,7 +40,7 @@ export function Banner({
           <Typography variant="caption">{message}</Typography>
         )}
       </View>
-      {action && <PillButton variant="outline" {...action} />}
+      {action && <PillButton variant="outline" size="small" {...action} />}
     </View>
   );
 }

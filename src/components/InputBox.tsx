@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '../hooks/usePalette';
 import { useStyles } from './InputBox.styles';
@@ -6,6 +6,7 @@ import { useStyles } from './InputBox.styles';
 export interface InputBoxProps extends TextInputProps {
   label: string;
   error?: string;
+  ref?: Ref<TextInput>;
 }
 
 /** A bare text box. Its caller shows `label` and `error` beside it. */

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { TimerMode } from '../../protocol/sessionState';
+import type { TimerMode } from '../../protocol/timerSetup';
 import { usePalette } from '../hooks/usePalette';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
@@ -14,6 +14,7 @@ interface ModeCardProps extends PropsWithChildren {
   title: string;
   subtitle: string;
   onPress: () => void;
+  testID?: string;
 }
 
 /** A list card for a timer setup. `children` are buttons at its end. */
@@ -22,6 +23,7 @@ export function ModeCard({
   title,
   subtitle,
   onPress,
+  testID,
   children,
 }: ModeCardProps): ReactNode {
   const styles = useStyles();
@@ -31,7 +33,7 @@ export function ModeCard({
     <Card
       style={[styles.card, { borderLeftColor: palette[`${tint}Foreground`] }]}
     >
-      <Touchable onPress={onPress} style={styles.main}>
+      <Touchable testID={testID} onPress={onPress} style={styles.main}>
         <IconTile icon={icon} tint={tint} size={40} />
         <View style={styles.text}>
           <Typography variant="strong">{title}</Typography>

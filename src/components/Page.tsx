@@ -8,8 +8,11 @@ import { Typography } from './Typography';
 
 interface PageProps extends PropsWithChildren {
   title: string;
+  /** A page above the tab bar has none. */
   onBack?: () => void;
-  /** Stays above the keyboard and the home bar. A page above the tab bar has none. */
+  /** Buttons beside the title. */
+  actions?: ReactNode;
+  /** Stays above the keyboard and the home bar. */
   footer?: ReactNode;
   /** False when `children` is a list that scrolls itself. */
   isScrollable?: boolean;
@@ -19,6 +22,7 @@ interface PageProps extends PropsWithChildren {
 export function Page({
   title,
   onBack,
+  actions,
   footer,
   isScrollable = true,
   children,
@@ -27,16 +31,21 @@ export function Page({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <SafeAreaView
-        edges={footer ? undefined : ['top', 'left', 'right']}
+        edges={onBack ? undefined : ['top', 'left', 'right']}
         style={styles.fill}
       >
         <View style={[styles.column, styles.header]}>
           {onBack && (
             <IconButton label="Back" icon={ArrowLeftIcon} onPress={onBack} />
           )}
-          <Typography variant="title" role="heading" style={styles.fill}>
+          <Typography
+            variant={actions ? 'heading' : 'title'}
+            role="heading"
+            style={styles.fill}
+          >
             {title}
           </Typography>
+          {actions}
         </View>
         {isScrollable ? (
           <ScrollView

@@ -9,22 +9,32 @@ import { Typography } from './Typography';
 export interface PillButtonProps extends TouchableProps {
   label: string;
   icon?: LucideIcon;
-  variant?: 'primary' | 'tinted' | 'outline' | 'danger';
-  isLarge?: boolean;
+  variant?: 'primary' | 'tinted' | 'outline' | 'plain' | 'danger';
+  size?: keyof typeof SIZES;
+  /** Shown in place of `label`, which remains its accessible name. */
+  text?: string;
 }
 
 const TONES = {
   primary: 'onAccent',
   tinted: 'accentForeground',
   outline: 'foreground',
+  plain: 'mutedForeground',
   danger: 'onAccent',
+} as const;
+
+const SIZES = {
+  small: { iconSize: 16, textVariant: 'label' },
+  medium: { iconSize: 18, textVariant: 'strong' },
+  large: { iconSize: 20, textVariant: 'heading' },
 } as const;
 
 export function PillButton({
   label,
   icon: Icon,
   variant = 'primary',
-  isLarge = false,
+  size = 'medium',
+  text = label,
   style,
   ...touchableProps
 }: PillButtonProps): ReactNode {
@@ -35,22 +45,22 @@ export function PillButton({
     <Touchable
       aria-label={label}
       {...touchableProps}
-      style={[styles.pill, styles[variant], isLarge && styles.large, style]}
+      style={[styles.pill, styles[variant], styles[size], style]}
     >
       {Icon && (
         <MemoizedIcon
           icon={Icon}
-          size={isLarge ? 20 : 18}
+          size={SIZES[size].iconSize}
           color={palette[tone]}
           strokeWidth={2.25}
         />
       )}
       <Typography
-        variant={isLarge ? 'heading' : 'strong'}
+        variant={SIZES[size].textVariant}
         tone={tone}
         style={styles.label}
       >
-        {label}
+        {text}
       </Typography>
     </Touchable>
   );

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Platform, Pressable, Switch, View } from 'react-native';
 import { usePalette } from '../hooks/usePalette';
 import { useStyles } from './SwitchRow.styles';
 import { Typography } from './Typography';
 
 export interface SwitchRowProps {
   label: string;
+  /** Shown in place of `label`, which remains its accessible name. */
+  text?: string;
   hint?: string;
   value: boolean;
   onChange: (value: boolean) => void;
@@ -13,6 +15,7 @@ export interface SwitchRowProps {
 
 export function SwitchRow({
   label,
+  text = label,
   hint,
   value,
   onChange,
@@ -28,7 +31,7 @@ export function SwitchRow({
         onPress={() => onChange(!value)}
         style={styles.text}
       >
-        <Typography variant="strong">{label}</Typography>
+        <Typography variant="strong">{text}</Typography>
         {hint !== undefined && (
           <Typography variant="caption" tone="mutedForeground">
             {hint}
@@ -36,7 +39,10 @@ export function SwitchRow({
         )}
       </Pressable>
       <Switch
-        aria-label={label}
+        {...Platform.select({
+          web: { 'aria-label': label },
+          default: { accessibilityLabel: label },
+        })}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: palette.strongLine, true: palette.ring }}

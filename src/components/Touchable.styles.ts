@@ -9,4 +9,6 @@ export const useStyles = defineStyles(() => ({
   },
   pressed: { opacity: 0.72 },
   disabled: { opacity: 0.42 },
+  // A browser's disabled button would swallow the release of the press that disabled it.
+  untouchable: { pointerEvents: 'none' },
 }));

@@ -1,38 +1,47 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { ModeConfig } from '../../protocol/sessionState';
 import { PHASE_LABELS } from '../constants/labels';
 import { PHASE_COLORS } from '../constants/theme';
-import { getTotalMs, type PhaseKind } from '../timer/phases';
-import { listWorkoutPhases } from '../timer/workout';
+import { getPhaseAt } from '../timer/phases';
+import type { Plan } from '../timer/plan';
+import type { PhaseKind } from '../timer/workout';
 import { Typography } from './Typography';
 import { useStyles } from './WorkoutTimeline.styles';
 
 const VIEW_BOX_WIDTH = 1000;
+/** Phases that are narrower than a third of a unit of the view box are sampled. */
+const MAX_BAR_COUNT = 3 * VIEW_BOX_WIDTH;
 
-/** One path per phase kind, so that the largest workout's 3,962 phases make five elements. */
-function buildPaths(config: ModeConfig): [PhaseKind, string][] {
-  const scale = VIEW_BOX_WIDTH / getTotalMs({ mode: 'interval', config });
+/** One path per phase kind, so that any workout makes at most six elements. */
+function buildPaths(plan: Plan): [PhaseKind, string][] {
+  const scale = VIEW_BOX_WIDTH / plan.totalMs;
   const paths = new Map<PhaseKind, string>();
-  for (const { kind, startMs, endMs } of listWorkoutPhases(config)) {
+  let startMs = 0;
+  for (
+    let phase = getPhaseAt(plan, 0);
+    phase;
+    phase = getPhaseAt(plan, startMs)
+  ) {
+    const endMs = Math.max(phase.endMs, startMs + plan.totalMs / MAX_BAR_COUNT);
     const width = (endMs - startMs) * scale;
     // Separates consecutive work phases in a workout with no rest.
     const gap = Math.min(3, width / 8);
     const bar = `M${(startMs * scale).toFixed(3)} 0v1h${(width - gap).toFixed(3)}V0z`;
-    paths.set(kind, (paths.get(kind) ?? '') + bar);
+    paths.set(phase.kind, (paths.get(phase.kind) ?? '') + bar);
+    startMs = endMs;
   }
   return [...paths];
 }
 
 /** `children` are drawn over the bar. */
 export function WorkoutTimeline({
-  config,
+  plan,
   hasLegend,
   children,
-}: PropsWithChildren<{ config: ModeConfig; hasLegend: boolean }>): ReactNode {
+}: PropsWithChildren<{ plan: Plan; hasLegend: boolean }>): ReactNode {
   const styles = useStyles();
-  const paths = useMemo(() => buildPaths(config), [config]);
+  const paths = useMemo(() => buildPaths(plan), [plan]);
   return (
     <View style={styles.container}>
       <View role="img" aria-label="Workout timeline" style={styles.bar}>

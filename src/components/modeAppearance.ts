@@ -4,7 +4,7 @@ import DumbbellIcon from 'lucide-react-native/icons/dumbbell';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import TimerIcon from 'lucide-react-native/icons/timer';
-import type { TimerMode } from '../../protocol/sessionState';
+import type { TimerMode } from '../../protocol/timerSetup';
 import type { Tint } from './IconTile';
 
 export const MODE_APPEARANCE: Record<

@@ -1,7 +1,9 @@
-import type { ModeConfig, TimerMode } from '../../protocol/sessionState';
+import type { ModeConfig, TimerMode } from '../../protocol/timerSetup';
 import type { Settings } from '../types/records';
 
 const MINUTE_MS = 60_000;
+
+export const GET_READY_MS = 10_000;
 
 export const DEFAULT_CONFIGS: Record<TimerMode, ModeConfig> = {
   stopwatch: {},
@@ -16,13 +18,18 @@ export const DEFAULT_CONFIGS: Record<TimerMode, ModeConfig> = {
   lap: {},
 };
 
-export const DEFAULT_PREFERENCES: Omit<Settings, 'deviceId' | 'defaultName'> = {
+export const DEFAULT_PREFERENCES: Omit<
+  Settings,
+  'deviceId' | 'deviceSecret' | 'defaultName'
+> = {
   sound: true,
   vibration: true,
   warningCues: true,
   halfwayCue: true,
+  spokenCues: false,
   alertWhenHidden: false,
   keepAwake: true,
   clock24h: false,
+  theme: 'system',
   displayName: '',
 };

@@ -1,6 +1,8 @@
-import type { TimerMode, TimerStatus } from '../../protocol/sessionState';
-import type { PhaseKind } from '../timer/phases';
-import type { TimerAction } from '../types/session';
+import type { ControlType } from '../../protocol/controlEvent';
+import type { TimerStatus } from '../../protocol/run';
+import type { TimerMode } from '../../protocol/timerSetup';
+import type { PhaseKind } from '../timer/workout';
+import type { ConnectionStatus } from '../types/realtime';
 
 export const MODE_LABELS: Record<TimerMode, string> = {
   stopwatch: 'Stopwatch',
@@ -12,6 +14,7 @@ export const MODE_LABELS: Record<TimerMode, string> = {
 
 export const PHASE_LABELS: Record<PhaseKind, string> = {
   countdown: 'Time left',
+  ready: 'Get ready',
   warmup: 'Warm-up',
   work: 'Work',
   rest: 'Rest',
@@ -29,13 +32,29 @@ export const STATUS_LABELS: Record<TimerStatus, string> = {
   finished: 'Finished',
 };
 
-export const ACTION_LABELS: Record<TimerAction, string> = {
+export const CONTROL_LABELS: Record<ControlType, string> = {
   start: 'Start',
   pause: 'Pause',
   reset: 'Reset',
+  undo: 'Undo',
+  config: 'Change timer',
   lap: 'Lap',
+  correctLap: 'Your change',
+  retimeLap: 'Lap',
   skip: 'Skip phase',
+  previous: 'Previous phase',
+  extend: 'Add 15 seconds',
+};
+
+export const CONNECTION_LABELS: Record<ConnectionStatus, string> = {
+  connecting: 'Offline',
+  offline: 'Offline',
+  live: 'Live',
+  reconnecting: 'Reconnecting',
 };
 
 export const HIDDEN_ALERTS_LABEL = 'Alert when this tab is hidden';
 export const GUEST_CONTROL_LABEL = 'Guests can control';
+export const GUEST_CONTROL_HINT =
+  'Everyone who joins can start, pause, reset and edit laps. To allow just one person, leave it off and tap the number of people.';
+export const LOCKED_NOTE = 'Host controls this timer';

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
-import type { Phase, PhaseKind } from '../timer/phases';
+import type { Phase } from '../timer/phases';
+import type { PhaseKind } from '../timer/workout';
 import { FONT_NAMES } from './fonts';
 
 export interface Palette {
@@ -12,6 +13,7 @@ export interface Palette {
   /** For the edge of an input, which needs a contrast of 3. */
   strongLine: string;
   accent: string;
+  deepAccent: string;
   onAccent: string;
   accentForeground: string;
   accentTint: string;
@@ -37,6 +39,7 @@ export const LIGHT_PALETTE: Palette = {
   line: '#E2E5EA',
   strongLine: '#868E9C',
   accent: '#2563EB',
+  deepAccent: '#172554',
   onAccent: '#FFFFFF',
   accentForeground: '#1D4ED8',
   accentTint: '#E3ECFE',
@@ -89,6 +92,7 @@ const LONG_REST_PAIR = { fill: '#C4B5FD', foreground: NEAR_BLACK };
 
 export const PHASE_COLORS: Record<PhaseKind | 'finished', ColorPair> = {
   countdown: ACCENT_PAIR,
+  ready: { fill: '#475569', foreground: WHITE },
   warmup: { fill: '#FCD34D', foreground: NEAR_BLACK },
   work: { fill: '#C2410C', foreground: WHITE },
   rest: REST_PAIR,
@@ -104,6 +108,9 @@ export const PHASE_COLORS: Record<PhaseKind | 'finished', ColorPair> = {
 export function getPhaseColors(phase: Phase | null): ColorPair {
   return PHASE_COLORS[phase?.kind ?? 'finished'];
 }
+
+/** Stands out on every phase colour. */
+export const BADGE_COLORS: ColorPair = { fill: NEAR_BLACK, foreground: WHITE };
 
 /** Scanners need dark modules on a light ground in either scheme. */
 export const QR_COLORS: ColorPair = { fill: WHITE, foreground: NEAR_BLACK };

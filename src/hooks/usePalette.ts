@@ -1,8 +1,7 @@
-import { createContext, useContext } from 'react';
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '../constants/theme';
-
-export const PaletteContext = createContext(LIGHT_PALETTE);
+import { PaletteContext } from '../context/appContexts';
 
 export function usePalette(): Palette {
   return useContext(PaletteContext);

@@ -1,16 +1,15 @@
 import { settingsActions } from '../redux/slices/settingsSlice';
 import type { Settings } from '../types/records';
-import { useAppSelector } from './useAppSelector';
-import { useRuntime } from './useRuntime';
+import { useAppDispatch, useAppSelector } from './useAppStore';
 
 export function useSettings(): [
   Settings,
   (changes: Partial<Settings>) => void,
 ] {
-  const { store } = useRuntime();
+  const dispatch = useAppDispatch();
   const settings = useAppSelector(state => state.settings);
   return [
     settings,
-    changes => store.dispatch(settingsActions.updateSettings(changes)),
+    changes => dispatch(settingsActions.updateSettings(changes)),
   ];
 }

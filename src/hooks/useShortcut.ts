@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useRuntime } from './useRuntime';
+import { useServices } from './useServices';
 
 /** Binds a keyboard key where there is a window. `key` is a lower-case `KeyboardEvent.key`. */
 export function useShortcut(
@@ -7,7 +7,7 @@ export function useShortcut(
   isEnabled: boolean,
   onPress: (inputTimestampMs: number) => void,
 ): void {
-  const { appWindow } = useRuntime().services;
+  const { appWindow } = useServices();
   const handlePress = useEffectEvent(onPress);
   useEffect(
     () =>

@@ -1,10 +1,4 @@
-import {
-  useCallback,
-  useLayoutEffect,
-  useMemo,
-  useReducer,
-  useState,
-} from 'react';
+import { useCallback, useLayoutEffect, useMemo, useReducer } from 'react';
 import {
   useAnimatedReaction,
   useFrameCallback,
@@ -12,78 +6,95 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { TimerSetup, TimerStatus } from '../../protocol/sessionState';
-import { getPhaseAt, type Phase } from '../timer/phases';
-import { formatMainTime } from '../timer/readout';
-import type { SessionSnapshot } from '../types/session';
-import { getDisplayedStatus } from '../session/sessionRules';
+import { RestartableTimer } from '../primitives/restartableTimer';
+import type { TimerView } from '../session/controls/control';
+import { getDisplayedStatus, type SessionSnapshot } from '../session/snapshot';
 import { readElapsedMs } from '../timer/clock/timeSource';
-import { useRuntime } from './useRuntime';
+import { getStatusAtElapsed } from '../timer/elapsed';
+import { getPhaseAt } from '../timer/phases';
+import type { Plan } from '../timer/plan';
+import { formatMainTime } from '../timer/readout';
+import { useServices } from './useServices';
+
+/** Frames run from this long before a second turns over until as long after it, which absorbs a late timer. */
+const TURNOVER_MARGIN_MS = 25;
 
 /** A session's time, for rendering. */
-export interface TimerReadout {
-  setup: TimerSetup;
-  /** Updated every frame on the UI thread while the timer runs. */
+export interface TimerReadout extends TimerView {
+  plan: Plan;
+  /** Updated on the UI thread whenever the displayed time changes. */
   liveElapsedMs: SharedValue<number>;
-  /** The remaining fields are as of this render. */
+  /** Like the inherited fields, this is as of the current render. */
   elapsedMs: number;
-  status: TimerStatus;
-  phase: Phase | null;
 }
 
-/** Re-renders only when the phase or the number of digits changes. No frame loop runs unless the time moves. */
+/** Re-renders only when the phase or the number of digits changes. Frames run only while the digits can change. */
 export function useTimerReadout({
   state,
+  plan,
+  timing,
   timeBase,
   hostStatus,
 }: SessionSnapshot): TimerReadout {
-  const { timeSource } = useRuntime().services;
+  const { timeSource, scheduler } = useServices();
   const [, requestRender] = useReducer(
     (renderCount: number) => renderCount + 1,
     0,
   );
-  // The caller remounts for another setup. A stable object keeps worklets and memos from rebuilding.
-  const [setup] = useState<TimerSetup>({
-    mode: state.mode,
-    config: state.config,
-  });
-  // Excludes the laps, which would be copied to the UI thread on each change.
-  const timing = useMemo(
-    () => ({
-      timeBase,
-      state: {
-        ...setup,
-        status: state.status,
-        anchorMs: state.anchorMs,
-        accumulatedMs: state.accumulatedMs,
-      },
-    }),
-    [setup, timeBase, state.status, state.anchorMs, state.accumulatedMs],
-  );
+  const clock = useMemo(() => ({ timing, timeBase }), [timing, timeBase]);
+  const elapsedMs = readElapsedMs(clock, timeSource);
+  const status = getStatusAtElapsed(timing, elapsedMs);
+  const isMoving = getDisplayedStatus({ hostStatus }, status) === 'running';
+  const showsWholeSeconds = plan.root !== null;
 
-  const elapsedMs = readElapsedMs(timing, timeSource);
-  const status = getDisplayedStatus({ state, hostStatus }, elapsedMs);
-  const isMoving = status === 'running';
-
-  const liveTiming = useSharedValue(timing);
+  const liveClock = useSharedValue(clock);
   const liveElapsedMs = useSharedValue(elapsedMs);
   const updateFrame = useCallback(() => {
     'worklet';
-    liveElapsedMs.value = readElapsedMs(liveTiming.value, timeSource);
-  }, [liveElapsedMs, liveTiming, timeSource]);
+    const currentMs = readElapsedMs(liveClock.value, timeSource);
+    if (
+      !showsWholeSeconds ||
+      Math.floor(currentMs / 1000) !== Math.floor(liveElapsedMs.value / 1000)
+    ) {
+      liveElapsedMs.value = currentMs;
+    }
+  }, [liveClock, liveElapsedMs, showsWholeSeconds, timeSource]);
   const frameLoop = useFrameCallback(updateFrame, false);
 
   useLayoutEffect(() => {
-    liveTiming.value = timing;
-    frameLoop.setActive(isMoving);
-    if (!isMoving) {
-      liveElapsedMs.value = readElapsedMs(timing, timeSource);
+    liveClock.value = clock;
+    const timer = new RestartableTimer(scheduler, updateFrameLoop);
+    function updateFrameLoop(): void {
+      const currentMs = readElapsedMs(clock, timeSource);
+      const windowOffsetMs = (currentMs + TURNOVER_MARGIN_MS) % 1000;
+      const isInWindow = windowOffsetMs < 2 * TURNOVER_MARGIN_MS;
+      const needsFrames = isMoving && (isInWindow || !showsWholeSeconds);
+      frameLoop.setActive(needsFrames);
+      if (!needsFrames) {
+        liveElapsedMs.value = currentMs;
+      }
+      if (isMoving && showsWholeSeconds) {
+        timer.start(
+          (isInWindow ? 2 * TURNOVER_MARGIN_MS : 1000) - windowOffsetMs,
+        );
+      }
     }
-  }, [frameLoop, isMoving, liveElapsedMs, liveTiming, timeSource, timing]);
+    updateFrameLoop();
+    return () => timer.stop();
+  }, [
+    clock,
+    frameLoop,
+    isMoving,
+    liveClock,
+    liveElapsedMs,
+    scheduler,
+    showsWholeSeconds,
+    timeSource,
+  ]);
 
   useAnimatedReaction(
     () =>
-      `${getPhaseAt(setup, liveElapsedMs.value)?.startMs}/${formatMainTime(setup, liveElapsedMs.value).length}`,
+      `${getPhaseAt(plan, liveElapsedMs.value)?.index}/${formatMainTime(plan, liveElapsedMs.value).length}`,
     (layoutKey, previousLayoutKey) => {
       if (layoutKey !== previousLayoutKey) {
         scheduleOnRN(requestRender);
@@ -92,10 +103,11 @@ export function useTimerReadout({
   );
 
   return {
-    setup,
+    state,
+    plan,
     liveElapsedMs,
     elapsedMs,
     status,
-    phase: getPhaseAt(setup, elapsedMs),
+    phase: getPhaseAt(plan, elapsedMs),
   };
 }

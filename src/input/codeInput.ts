@@ -2,14 +2,18 @@ import { CODE_ALPHABET, CODE_LENGTH } from '../../protocol/sessionCode';
 import type { ParseResult } from './parseResult';
 import { normalizeTypedText } from './normalization';
 
-const LINK_PATTERN = /\/join\/([a-z0-9]+)/i;
-/** Spaces, hyphens, dashes, quotes and sentence punctuation. */
-const SEPARATOR_PATTERN = /[\s\-\u2010-\u2015\u2212"'\u2018-\u201D.,]/g;
+/** A mail scanner that wraps the link percent-encodes its slashes or writes them as underscores. */
+const LINK_PATTERN =
+  /(?:join(?:\/|%(?:25)?2F|_)|session\/(?=[a-z2-9]{6}\b))([a-z0-9]+)/i;
+const LABELLED_CODE_PATTERN =
+  /\bcode(?: is)?\W{1,4}([a-z0-9]{3}[ -]?[a-z0-9]{3})\b/i;
+const SEPARATOR_PATTERN = /[\s\p{P}<>\u2212]/gu;
 
-/** Accepts a code in any case or spacing, or a link anywhere in a pasted message. */
+/** Accepts a code in any case or spacing, or a link or "Code: …" anywhere in a pasted message. */
 export function parseCodeInput(input: string): ParseResult<string> {
   const text = normalizeTypedText(input);
-  const linkedCode = LINK_PATTERN.exec(text)?.[1];
+  const linkedCode = (LINK_PATTERN.exec(text) ??
+    LABELLED_CODE_PATTERN.exec(text))?.[1];
   if (!linkedCode && text.includes('://')) {
     return {
       error:

@@ -52,3 +52,11 @@ export function parseExerciseList(
   }
   return { value: names.length > 0 ? names : undefined };
 }
+
+export function parseRequiredText(
+  input: string,
+  maxLength: number,
+): ParseResult<string> {
+  const result = parseText(input, maxLength);
+  return result.value === '' ? { error: 'Enter a name.' } : result;
+}

@@ -8,16 +8,22 @@ import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import HouseIcon from 'lucide-react-native/icons/house';
 import LogInIcon from 'lucide-react-native/icons/log-in';
 import SettingsIcon from 'lucide-react-native/icons/settings';
-import { useState, type ReactNode } from 'react';
+import {
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { renderWithCrashBoundary } from '../components/CrashBoundary';
 import { deferComponent } from '../components/deferComponent';
+import { renderScreenFrame } from '../components/ScreenFrame';
+import { TimerBar } from '../components/TimerBar';
 import { usePalette } from '../hooks/usePalette';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { JoinScreen } from '../screens/Join/JoinScreen';
-import type { TabRoutes } from '../types/routes';
 import { useStyles } from './MainTabs.styles';
+import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const DeferredPresets = deferComponent(
@@ -34,6 +40,18 @@ const TAB_BAR_HEIGHT = 66;
 
 function createTabOptions(Icon: LucideIcon): BottomTabNavigationOptions {
   return { tabBarIcon: ({ color }) => <Icon size={22} color={color} /> };
+}
+
+/** Puts the open session's bar beneath each tab's content. */
+function renderTabFrame({ children }: PropsWithChildren): ReactElement {
+  return renderScreenFrame({
+    children: (
+      <>
+        {children}
+        <TimerBar />
+      </>
+    ),
+  });
 }
 
 export function MainTabs(): ReactNode {
@@ -69,7 +87,7 @@ export function MainTabs(): ReactNode {
 
   return (
     <Tab.Navigator
-      screenLayout={renderWithCrashBoundary}
+      screenLayout={renderTabFrame}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: palette.accentForeground,

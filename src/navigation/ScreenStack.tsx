@@ -1,24 +1,37 @@
-import { NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { renderWithCrashBoundary } from '../components/CrashBoundary';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import {
   deferComponent,
   preloadDeferredComponents,
 } from '../components/deferComponent';
+import { renderScreenFrame } from '../components/ScreenFrame';
 import { FONTS, type Palette } from '../constants/theme';
-import { useAppSelector } from '../hooks/useAppSelector';
+import { useDialogs } from '../hooks/useDialogs';
 import { usePalette } from '../hooks/usePalette';
-import { useRuntime } from '../hooks/useRuntime';
+import { useServices } from '../hooks/useServices';
+import { useJoinProgress, useSessionId } from '../hooks/useSession';
 import { SessionScreen } from '../screens/Session/SessionScreen';
-import { ShareScreen } from '../screens/Share/ShareScreen';
-import type { StackRoutes } from '../types/routes';
 import { createLinkingOptions } from './linking';
 import { MainTabs } from './MainTabs';
+import type { StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const DeferredSetup = deferComponent(
   async () => (await import('../screens/Setup/SetupScreen')).SetupScreen,
+);
+const DeferredShare = deferComponent(
+  async () => (await import('../screens/Share/ShareScreen')).ShareScreen,
+);
+const DeferredResults = deferComponent(
+  async () => (await import('../screens/Results/ResultsScreen')).ResultsScreen,
+);
+const DeferredResult = deferComponent(
+  async () => (await import('../screens/Results/ResultScreen')).ResultScreen,
 );
 
 function createNavigationTheme(palette: Palette): Theme {
@@ -39,17 +52,16 @@ function createNavigationTheme(palette: Palette): Theme {
 
 export function ScreenStack(): ReactNode {
   const palette = usePalette();
-  const { deepLinks } = useRuntime().services;
+  const { deepLinks } = useServices();
   const linking = useMemo(
     () => deepLinks && createLinkingOptions(deepLinks),
     [deepLinks],
   );
 
   const [isReady, setIsReady] = useState(false);
-  const hasSession = useAppSelector(
-    ({ session }) =>
-      session.joinAttempt?.status === 'joining' || session.snapshot !== null,
-  );
+  const sessionId = useSessionId();
+  const hasSession =
+    useJoinProgress().joinStatus === 'joining' || sessionId !== null;
 
   useEffect(() => {
     // A session opened by its address draws its timer first, and preloads afterwards.
@@ -58,8 +70,22 @@ export function ScreenStack(): ReactNode {
     }
   }, [hasSession, isReady]);
 
+  const { closeDialog } = useDialogs();
+  const containerRef = useNavigationContainerRef();
+  const routeKey = useRef<string>(undefined);
+  /** A dialog belongs to the screen that opened it. */
+  function handleStateChange(): void {
+    const currentKey = containerRef.getCurrentRoute()?.key;
+    if (currentKey !== routeKey.current) {
+      routeKey.current = currentKey;
+      closeDialog();
+    }
+  }
+
   return (
     <NavigationContainer
+      ref={containerRef}
+      onStateChange={handleStateChange}
       linking={linking}
       theme={createNavigationTheme(palette)}
       documentTitle={{ enabled: false }}
@@ -67,7 +93,7 @@ export function ScreenStack(): ReactNode {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={renderWithCrashBoundary}
+        screenLayout={renderScreenFrame}
       >
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="Setup" component={DeferredSetup} />
@@ -76,9 +102,11 @@ export function ScreenStack(): ReactNode {
           component={SessionScreen}
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="Results" component={DeferredResults} />
+        <Stack.Screen name="Result" component={DeferredResult} />
         <Stack.Screen
           name="Share"
-          component={ShareScreen}
+          component={DeferredShare}
           options={{ presentation: 'transparentModal', animation: 'fade' }}
         />
       </Stack.Navigator>

@@ -2,7 +2,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
-import type { StackRoutes } from '../types/routes';
+import type { StackRoutes } from './routes';
 import type { DeepLinks } from '../types/services';
 
 export function createLinkingOptions(
@@ -25,6 +25,8 @@ export function createLinkingOptions(
         Setup: 'new',
         Session: 'session/:id',
         Share: 'session/:id/share',
+        Results: 'results',
+        Result: 'results/:id',
       },
     },
     // The Share sheet needs its session beneath it, so a reload opens the session alone.

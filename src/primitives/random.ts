@@ -9,6 +9,11 @@ export function generateHexId(
   ).join('');
 }
 
+/** 128 bits. */
+export function generateSecret(random: RandomSource): string {
+  return generateHexId(random, 16);
+}
+
 /** Shortens `delayMs` by up to `fraction`, so that devices do not all send at once. */
 export function applyJitter(
   random: RandomSource,

@@ -4,10 +4,9 @@ import {
   type RecordStores,
 } from '../services/storage/recordStores';
 import { loadSettings } from '../services/storage/settingsRecord';
-import type { DeviceIdentity } from '../types/services';
+import type { AppThunk, RootState } from './rootState';
 import { presetActions } from './slices/presetsSlice';
 import { settingsActions } from './slices/settingsSlice';
-import type { AppStore, RootState } from './store';
 
 /** Writes each change to a preset or to the settings through to storage. */
 export function createPersistenceMiddleware(
@@ -20,42 +19,42 @@ export function createPersistenceMiddleware(
     } else if (presetActions.deletePreset.match(action)) {
       void records.presets.removeRecord(action.payload);
     } else if (settingsActions.updateSettings.match(action)) {
-      void records.settings.saveRecord(
+      void records.settings.updateRecord(
         SETTINGS_RECORD_ID,
-        store.getState().settings,
+        storedSettings => ({
+          ...(storedSettings ?? store.getState().settings),
+          ...action.payload,
+        }),
       );
     }
     return result;
   };
 }
 
-export async function restoreStoredState(
-  store: AppStore,
-  records: RecordStores,
-  identity: DeviceIdentity,
-): Promise<void> {
-  const [settings, presets] = await Promise.all([
-    loadSettings(records.settings, identity),
-    records.presets.loadAllRecords(),
-  ]);
-  store.dispatch(settingsActions.restoreSettings(settings));
-  store.dispatch(presetActions.restorePresets(presets));
-}
-
-/** Mirrors the changes that other tabs make. */
-export function watchOtherTabs(store: AppStore, records: RecordStores): void {
-  records.presets.onExternalChange(async id => {
-    const preset = await records.presets.loadRecord(id);
-    store.dispatch(
-      preset
-        ? presetActions.restorePresets([preset])
-        : presetActions.evictPreset(id),
-    );
-  });
-  records.settings.onExternalChange(async id => {
-    const settings = await records.settings.loadRecord(id);
-    if (settings) {
-      store.dispatch(settingsActions.restoreSettings(settings));
+/** Reads the settings and presets, then follows the changes that other tabs make. */
+export function restoreStoredState(): AppThunk<Promise<void>> {
+  return async (dispatch, _, { services, records }) => {
+    async function restoreSettings(): Promise<void> {
+      dispatch(
+        settingsActions.restoreSettings(
+          await loadSettings(records.settings, services),
+        ),
+      );
     }
-  });
+    const [presets] = await Promise.all([
+      records.presets.loadAllRecords(),
+      restoreSettings(),
+    ]);
+    dispatch(presetActions.restorePresets(presets));
+
+    records.settings.onExternalChange(restoreSettings);
+    records.presets.onExternalChange(async id => {
+      const preset = await records.presets.loadRecord(id);
+      dispatch(
+        preset
+          ? presetActions.restorePresets([preset])
+          : presetActions.evictPreset(id),
+      );
+    });
+  };
 }

@@ -1,32 +1,53 @@
+import { configureStore, type Store } from '@reduxjs/toolkit';
+import { getStorageHealth } from '../services/storage/recordStores';
+import type { Notice } from '../session/session';
+import type { Cancel } from '../types/time';
+import { createPersistenceMiddleware } from './persistence';
 import {
-  combineSlices,
-  configureStore,
-  type EnhancedStore,
-  type Middleware,
-} from '@reduxjs/toolkit';
-import { presetsSlice } from './slices/presetsSlice';
-import { sessionSlice } from './slices/sessionSlice';
-import { settingsSlice } from './slices/settingsSlice';
-import { storageSlice } from './slices/storageSlice';
+  rootReducer,
+  type AppDispatch,
+  type RootState,
+  type ThunkDependencies,
+} from './rootState';
+import { createSessionMiddleware } from './sessionMiddleware';
+import { storageActions } from './slices/storageSlice';
 
-const rootReducer = combineSlices(
-  sessionSlice,
-  presetsSlice,
-  settingsSlice,
-  storageSlice,
-);
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-export type RootState = ReturnType<typeof rootReducer>;
-export type AppStore = EnhancedStore<RootState>;
-
-export function createAppStore(persistenceMiddleware: Middleware): AppStore {
-  return configureStore({
+export function createAppStore(dependencies: ThunkDependencies): AppStore {
+  const { records } = dependencies;
+  const store = configureStore({
     reducer: rootReducer,
-    // The default development checks would walk up to 999 laps on every action.
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // The default development checks would walk up to 999 laps on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(persistenceMiddleware),
+      }).concat(
+        createPersistenceMiddleware(records),
+        createSessionMiddleware(dependencies),
+      ),
+  });
+  for (const { healthChanges } of Object.values(records)) {
+    healthChanges.subscribe(() =>
+      store.dispatch(storageActions.setHealth(getStorageHealth(records))),
+    );
+  }
+  return store;
+}
+
+/** Reports every event's notices, also when React would merge several events into one render. */
+export function subscribeToNotices(
+  store: Store<RootState>,
+  listener: (notices: Notice[]) => void,
+): Cancel {
+  let reportedNotices = store.getState().session?.notices;
+  return store.subscribe(() => {
+    const notices = store.getState().session?.notices;
+    if (notices?.length && notices !== reportedNotices) {
+      reportedNotices = notices;
+      listener(notices);
+    }
   });
 }

@@ -1,38 +1,16 @@
-import { MAX_LAP_COUNT } from '../../protocol/limits';
-import type { ModeConfig, TimerSetup } from '../../protocol/sessionState';
-import {
-  ACTION_LABELS,
-  MODE_LABELS,
-  PHASE_LABELS,
-  STATUS_LABELS,
-} from '../constants/labels';
-import { formatRemaining } from '../timer/durationFormat';
+/** Describes setups and phases. */
+import type { TimerMode, TimerSetup } from '../../protocol/timerSetup';
+import { listSteps } from '../../protocol/workout';
+import { MODE_LABELS, PHASE_LABELS, STATUS_LABELS } from '../constants/labels';
+import { getStatusAtElapsed, type TimingState } from '../timer/elapsed';
 import { getPhaseAt, type Phase } from '../timer/phases';
-import { getExerciseName } from '../timer/workout';
-import type { ControlFailure } from '../types/session';
+import { compilePlan, type Ordinal, type Plan } from '../timer/plan';
+import { formatMainTime, formatTimeToSecond } from '../timer/readout';
+import { isRestKind, isWorkKind } from '../timer/workout';
+import { formatCount, formatShortDuration, joinDetails } from './phrases';
 
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-/** Joins the parts that are present with middle dots. */
-export function joinDetails(parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-/** Whole seconds or minutes as "45 s" or "25 min"; anything else as a clock time. */
-function formatShortDuration(durationMs: number): string {
-  if (durationMs < 60_000) {
-    return `${durationMs / 1000}\u00A0s`;
-  }
-  const isWholeMinutes = durationMs % 60_000 === 0 && durationMs < 100 * 60_000;
-  return isWholeMinutes
-    ? `${durationMs / 60_000}\u00A0min`
-    : formatRemaining(durationMs);
-}
-
-/** For example "Interval 20 s / 10 s × 8". */
-export function describeSetup({ mode, config }: TimerSetup): string {
+/** For example "20 s / 10 s × 8", or "6 steps, 12 min" for a custom workout. */
+export function describeDurations(setup: TimerSetup): string {
   const {
     durationMs,
     workMs,
@@ -41,12 +19,15 @@ export function describeSetup({ mode, config }: TimerSetup): string {
     shortBreakMs,
     rounds,
     sets = 1,
-  } = config;
+    workout,
+  } = setup.config;
+  if (workout) {
+    return `${formatCount(listSteps(workout).length, 'step')}, ${formatShortDuration(compilePlan(setup).totalMs)}`;
+  }
   const durations = [durationMs, workMs, restMs, focusMs, shortBreakMs].filter(
     value => value !== undefined,
   );
   return [
-    MODE_LABELS[mode],
     durations.map(formatShortDuration).join(' / '),
     rounds && `× ${rounds}`,
     sets > 1 && `× ${sets}`,
@@ -55,82 +36,111 @@ export function describeSetup({ mode, config }: TimerSetup): string {
     .join(' ');
 }
 
-/** For example "8", or "3 × 8" for three sets. */
-export function describeRounds({ rounds, sets = 1 }: ModeConfig): string {
-  return sets > 1 ? `${sets} × ${rounds}` : String(rounds);
+/** For example "Interval 20 s / 10 s × 8". */
+export function describeSetup(setup: TimerSetup): string {
+  return `${MODE_LABELS[setup.mode]} ${describeDurations(setup)}`.trim();
 }
 
-/** Undefined for a phase that is not numbered. */
-function getRoundCount(
-  config: ModeConfig,
-  { kind }: Phase,
-): number | undefined {
-  if (kind === 'focus') {
-    return config.cyclesBeforeLong;
-  }
-  return kind === 'work' || kind === 'rest' ? config.rounds : undefined;
+function getNamedRound({ kind, round }: Phase): Ordinal | undefined {
+  return isWorkKind(kind) || kind === 'rest' ? round : undefined;
+}
+
+function formatOrdinal(label: string, ordinal: Ordinal | undefined): string {
+  return ordinal ? `${label} ${ordinal.number}/${ordinal.count}` : label;
 }
 
 /** For example "Work 3/8". `phase` is null at the finish. */
-export function describePhase(config: ModeConfig, phase: Phase | null): string {
-  if (!phase) {
-    return STATUS_LABELS.finished;
-  }
-  const roundCount = getRoundCount(config, phase);
-  return (
-    PHASE_LABELS[phase.kind] +
-    (roundCount ? ` ${phase.round}/${roundCount}` : '')
-  );
+export function describePhase(phase: Phase | null): string {
+  return phase
+    ? formatOrdinal(PHASE_LABELS[phase.kind], getNamedRound(phase))
+    : STATUS_LABELS.finished;
 }
 
-/** For example "Set 2/3". Null outside the sets and when there is only one. */
-export function describeSet(
-  { sets = 1 }: ModeConfig,
-  phase: Phase,
-): string | null {
-  const isInSet =
-    sets > 1 && phase.kind !== 'warmup' && phase.kind !== 'cooldown';
-  return isInSet ? `Set ${phase.set}/${sets}` : null;
+/** What `describePhase` leaves out: "Set 2/3" in a workout, or "Cycle 2/4" in a Pomodoro break. */
+export function describePosition(phase: Phase | null): string | null {
+  if (phase?.kind === 'shortBreak' || phase?.kind === 'longBreak') {
+    return formatOrdinal('Cycle', phase.round);
+  }
+  return phase?.set ? formatOrdinal('Set', phase.set) : null;
 }
 
-/** What follows `phase`: its exercise or its kind, and its length. */
-export function describeNextPhase(setup: TimerSetup, phase: Phase): string {
-  const nextPhase = getPhaseAt(setup, phase.endMs);
-  if (!nextPhase) {
-    return 'Finish';
-  }
-  const name =
-    getExerciseName(setup.config, nextPhase) ?? PHASE_LABELS[nextPhase.kind];
-  return `${name} · ${formatShortDuration(nextPhase.endMs - nextPhase.startMs)}`;
+export function getPhaseName({
+  name,
+  kind,
+}: Pick<Phase, 'name' | 'kind'>): string {
+  return name || PHASE_LABELS[kind];
 }
+
+/** What follows `phase`: its name and its length. */
+export function describeNextPhase(plan: Plan, phase: Phase): string {
+  const nextPhase = getPhaseAt(plan, phase.endMs);
+  return nextPhase
+    ? joinDetails([
+        getPhaseName(nextPhase),
+        formatShortDuration(nextPhase.endMs - nextPhase.startMs),
+      ])
+    : 'Finish';
+}
+
+function describeFinish(mode: TimerMode): string {
+  return mode === 'interval' ? 'Workout complete' : 'Time’s up';
+}
+
+/** Keeps the toast on one line of the narrowest screen. */
+const MAX_TOAST_NAME_LENGTH = 18;
 
 /** The toast for the boundary at `atMs`, worded to be read aloud too. */
-export function describeBoundary(setup: TimerSetup, atMs: number): string {
-  const phase = getPhaseAt(setup, atMs);
+export function describeBoundary(
+  plan: Plan,
+  mode: TimerMode,
+  atMs: number,
+): string {
+  const phase = getPhaseAt(plan, atMs);
   if (!phase) {
-    return setup.mode === 'interval' ? 'Workout complete' : 'Time’s up';
+    return describeFinish(mode);
   }
-  const roundCount = getRoundCount(setup.config, phase);
+  const round = getNamedRound(phase);
+  const { name = '' } = phase;
   return [
     PHASE_LABELS[phase.kind],
-    roundCount && `${phase.round} of ${roundCount}`,
-    getExerciseName(setup.config, phase),
+    round && `${round.number} of ${round.count}`,
+    name.length <= MAX_TOAST_NAME_LENGTH && name,
   ]
     .filter(Boolean)
     .join(', ');
 }
 
-const FAILURE_CAUSES: Record<ControlFailure['reason'], string> = {
-  'not-allowed': 'only the host can do that',
-  'not-running': 'the timer wasn’t running',
-  'lap-limit': `the limit is ${MAX_LAP_COUNT} laps`,
-  'run-ended': 'the timer was reset',
-  unconfirmed: 'the host didn’t confirm it',
-};
+/** The spoken cue for the boundary at `atMs`. A rest also names what follows it. */
+export function describeBoundaryAloud(
+  plan: Plan,
+  mode: TimerMode,
+  atMs: number,
+): string {
+  const phase = getPhaseAt(plan, atMs);
+  if (!phase) {
+    return describeFinish(mode);
+  }
+  const nextPhase =
+    (isRestKind(phase.kind) || phase.kind === 'ready') &&
+    getPhaseAt(plan, phase.endMs);
+  return nextPhase
+    ? `${getPhaseName(phase)}. Next: ${getPhaseName(nextPhase)}`
+    : getPhaseName(phase);
+}
 
-export function describeControlFailure({
-  action,
-  reason,
-}: ControlFailure): string {
-  return `${ACTION_LABELS[action]} didn’t go through: ${FAILURE_CAUSES[reason]}`;
+/** For example "Running · 00:14 · Work 3/8". */
+export function describeProgress(
+  plan: Plan,
+  timing: TimingState,
+  elapsedMs: number,
+): string {
+  const phase = getPhaseAt(plan, elapsedMs);
+  const status = getStatusAtElapsed(timing, elapsedMs);
+  return joinDetails([
+    STATUS_LABELS[status],
+    status === 'running'
+      ? formatTimeToSecond(plan, elapsedMs)
+      : formatMainTime(plan, elapsedMs),
+    phase && phase.kind !== 'countdown' && describePhase(phase),
+  ]);
 }

@@ -1,12 +1,15 @@
-import type { SessionSnapshot } from '../types/session';
+import type { SessionSnapshot } from '../session/snapshot';
 
-export function createJoinLink({ linkOrigin, state }: SessionSnapshot): string {
-  return `${linkOrigin}/join/${state.code}`;
+export function createJoinLink(
+  { room, state }: SessionSnapshot,
+  serverOrigin: string,
+): string {
+  return `${room.publicUrl ?? serverOrigin}/join/${state.code}`;
 }
 
-/** A link to such an origin opens only on the computer that serves it. */
-export function isLoopbackOrigin(origin: string): boolean {
-  return /^https?:\/\/(localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1\])(:\d+)?$/i.test(
-    origin,
+/** Such a link opens only on the computer that serves it. */
+export function isLoopbackLink(link: string): boolean {
+  return /^https?:\/\/(localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1\])(:\d+)?\//i.test(
+    link,
   );
 }

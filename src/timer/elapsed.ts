@@ -1,34 +1,32 @@
-import type { SessionState, TimerStatus } from '../../protocol/sessionState';
-import { getTotalMs } from './phases';
+import type { TimerStatus, Timing } from '../../protocol/run';
 
-/** The part of the state that determines the time. */
-export type TimingState = Pick<
-  SessionState,
-  'mode' | 'config' | 'status' | 'anchorMs' | 'accumulatedMs'
->;
+/** Everything that determines the time. */
+export interface TimingState extends Timing {
+  totalMs: number;
+}
 
-export function getElapsedMs(state: TimingState, hostNowMs: number): number {
+export function getElapsedMs(timing: TimingState, hostNowMs: number): number {
   'worklet';
-  if (state.status !== 'running') {
-    return state.accumulatedMs;
+  if (timing.status !== 'running') {
+    return timing.accumulatedMs;
   }
-  const sinceAnchorMs = Math.max(0, hostNowMs - state.anchorMs);
-  return Math.min(state.accumulatedMs + sinceAnchorMs, getTotalMs(state));
+  const sinceAnchorMs = Math.max(0, hostNowMs - timing.anchorMs);
+  return Math.min(timing.accumulatedMs + sinceAnchorMs, timing.totalMs);
 }
 
 /** The host time at which a running timer reaches `elapsedMs`. */
-export function getHostMsAtElapsed(
-  state: TimingState,
-  elapsedMs: number,
-): number {
-  'worklet';
-  return state.anchorMs + elapsedMs - state.accumulatedMs;
+export function getHostMsAtElapsed(timing: Timing, elapsedMs: number): number {
+  return timing.anchorMs + elapsedMs - timing.accumulatedMs;
 }
 
 /** Reports `finished` without waiting for the host to commit it. */
 export function getStatusAtElapsed(
-  state: TimingState,
+  timing: TimingState,
   elapsedMs: number,
 ): TimerStatus {
-  return elapsedMs >= getTotalMs(state) ? 'finished' : state.status;
+  return elapsedMs >= timing.totalMs ? 'finished' : timing.status;
+}
+
+export function isUnderWay(status: TimerStatus): boolean {
+  return status === 'running' || status === 'paused';
 }

@@ -1,28 +1,35 @@
-import type { Lap, LapAuthor } from '../../protocol/sessionState';
+/** The figures that are derived from a list of laps. */
+import type { RunLap } from '../../protocol/run';
 import { truncateToHundredths } from './durationFormat';
 
-/** Inserts in time order, and renumbers and re-splits the laps that follow. */
-export function insertLap(
-  laps: readonly Lap[],
-  newLap: Pick<Lap, 'totalMs' | 'byDeviceId'>,
-): Lap[] {
-  const result = laps.filter(lap => lap.totalMs <= newLap.totalMs);
-  for (const { totalMs, byDeviceId } of [
-    newLap,
-    ...laps.slice(result.length),
-  ]) {
-    const lapMs = totalMs - getLastTotalMs(result);
-    result.push({ index: result.length + 1, totalMs, lapMs, byDeviceId });
-  }
-  return result;
+type LapTime = Pick<RunLap, 'totalMs' | 'isStruck'>;
+
+export interface Split {
+  /** 1-based position in time order. */
+  index: number;
+  totalMs: number;
+  lapMs: number;
 }
 
-export function getLastTotalMs(laps: readonly Lap[]): number {
-  return laps[laps.length - 1]?.totalMs ?? 0;
+/** Numbers and splits the laps that count. `laps` must be in time order. */
+export function numberLaps<Lap extends LapTime>(
+  laps: readonly Lap[],
+): (Lap & Split)[] {
+  return laps
+    .filter(lap => !lap.isStruck)
+    .map((lap, position, countedLaps) => ({
+      index: position + 1,
+      lapMs: lap.totalMs - (countedLaps[position - 1]?.totalMs ?? 0),
+      ...lap,
+    }));
+}
+
+export function getLastTotalMs(splits: readonly Split[]): number {
+  return splits[splits.length - 1]?.totalMs ?? 0;
 }
 
 /** Derived from the truncated totals, so that the displayed laps add up. */
-export function getDisplayedLapMs({ totalMs, lapMs }: Lap): number {
+export function getDisplayedLapMs({ totalMs, lapMs }: Split): number {
   return truncateToHundredths(totalMs) - truncateToHundredths(totalMs - lapMs);
 }
 
@@ -33,15 +40,17 @@ export interface LapStatistics {
 }
 
 /** Statistics of the displayed lap times. Null when there are no laps. */
-export function getLapStatistics(laps: readonly Lap[]): LapStatistics | null {
-  if (laps.length === 0) {
+export function getLapStatistics(
+  splits: readonly Split[],
+): LapStatistics | null {
+  if (splits.length === 0) {
     return null;
   }
-  const lapTimes = laps.map(getDisplayedLapMs);
+  const lapTimes = splits.map(getDisplayedLapMs);
   return {
     fastestMs: Math.min(...lapTimes),
     slowestMs: Math.max(...lapTimes),
-    averageMs: truncateToHundredths(getLastTotalMs(laps)) / laps.length,
+    averageMs: truncateToHundredths(getLastTotalMs(splits)) / splits.length,
   };
 }
 
@@ -55,21 +64,6 @@ export function getLapRank(
     return 'fastest';
   }
   return displayedLapMs === slowestMs ? 'slowest' : null;
-}
-
-export function hasMultipleAuthors(laps: readonly Lap[]): boolean {
-  return laps.some(lap => lap.byDeviceId !== laps[0]?.byDeviceId);
-}
-
-/** The state names only the first MAX_LAP_AUTHOR_COUNT authors. */
-export function getLapAuthorName(
-  authors: readonly LapAuthor[],
-  lap: Lap,
-): string {
-  return (
-    authors.find(({ deviceId }) => deviceId === lap.byDeviceId)?.displayName ??
-    'Guest'
-  );
 }
 
 /** Derived from truncated times, like the displayed laps. */

@@ -1,8 +1,7 @@
-import type { TimerMode } from '../../protocol/sessionState';
+import type { TimerMode } from '../../protocol/timerSetup';
 
 /** These modes show elapsed time and record laps. */
 export function isCountUpMode(mode: TimerMode): boolean {
-  'worklet';
   return mode === 'stopwatch' || mode === 'lap';
 }
 

@@ -1,147 +1,133 @@
 /**
- * Maps elapsed time to a phase in constant time. Every function is a worklet, and
- * worklets are not hoisted, so each is defined before its first caller.
+ * Maps elapsed time to a phase, in at most three binary searches over the steps as
+ * written. Worklets are not hoisted, so each is defined before its first caller.
  */
-import type { ModeConfig, TimerSetup } from '../../protocol/sessionState';
-
-export type PhaseKind =
-  | 'countdown'
-  | 'warmup'
-  | 'work'
-  | 'rest'
-  | 'setBreak'
-  | 'cooldown'
-  | 'focus'
-  | 'shortBreak'
-  | 'longBreak';
+import type { Numbering, Plan, PlanNode, Span } from './plan';
+import type { PhaseKind } from './workout';
 
 /** Covers elapsed times from `startMs` up to, but not including, `endMs`. */
-export interface Phase {
+export interface Phase extends Numbering {
+  /** 0-based position among all the phases of the run. */
+  index: number;
   kind: PhaseKind;
+  name?: string;
   startMs: number;
   endMs: number;
-  /** 1-based interval round or Pomodoro cycle. */
-  round: number;
-  /** 1-based interval set. */
-  set: number;
 }
 
-function createPhase(
-  kind: PhaseKind,
-  startMs: number,
-  durationMs: number,
-  round: number = 1,
-  set: number = 1,
+/** The last child that starts at or before `position`. */
+function findChild(
+  children: readonly PlanNode[],
+  axis: keyof Span,
+  position: number,
+): PlanNode {
+  'worklet';
+  let lowIndex = 0;
+  let highIndex = children.length - 1;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
+    if (children[middleIndex]!.offset[axis] <= position) {
+      lowIndex = middleIndex;
+    } else {
+      highIndex = middleIndex - 1;
+    }
+  }
+  return children[lowIndex]!;
+}
+
+/** The phase at a time or at an index, as planned before any extension. */
+function findPlannedPhase(
+  root: PlanNode,
+  axis: keyof Span,
+  position: number,
 ): Phase {
   'worklet';
-  return { kind, startMs, endMs: startMs + durationMs, round, set };
+  const start: Span = { durationMs: 0, phaseCount: 0 };
+  const numbering: Numbering = {};
+  let { content } = root;
+  while ('children' in content) {
+    const { children, repetition, repeatCount, counter } = content;
+    const offset = position - start[axis];
+    const repetitionIndex = Math.floor(offset / repetition[axis]);
+    const child = findChild(
+      children,
+      axis,
+      offset - repetitionIndex * repetition[axis],
+    );
+    start.durationMs +=
+      repetitionIndex * repetition.durationMs + child.offset.durationMs;
+    start.phaseCount +=
+      repetitionIndex * repetition.phaseCount + child.offset.phaseCount;
+    if (counter) {
+      numbering[counter] = { number: repetitionIndex + 1, count: repeatCount };
+    }
+    Object.assign(numbering, child.numbering);
+    content = child.content;
+  }
+  return {
+    index: start.phaseCount,
+    kind: content.kind,
+    name: content.name,
+    startMs: start.durationMs,
+    endMs: start.durationMs + content.durationMs,
+    round: numbering.round,
+    set: numbering.set,
+  };
 }
 
-/** Elapsed time at which the last rest of the last set ends. */
-function getRoundsEndMs(config: ModeConfig): number {
+function shiftPhase(
+  phase: Phase,
+  startShiftMs: number,
+  endShiftMs: number,
+): Phase {
   'worklet';
-  const { warmupMs = 0, workMs = 0, restMs = 0, rounds = 1, sets = 1 } = config;
-  const setBreakMs = config.setBreakMs ?? restMs;
-  return (
-    warmupMs +
-    sets * rounds * (workMs + restMs) +
-    (sets - 1) * (setBreakMs - restMs)
-  );
-}
-
-function getIntervalPhase(config: ModeConfig, elapsedMs: number): Phase {
-  'worklet';
-  const {
-    warmupMs = 0,
-    workMs = 0,
-    restMs = 0,
-    rounds = 1,
-    sets = 1,
-    cooldownMs = 0,
-    setBreakMs,
-  } = config;
-  if (elapsedMs < warmupMs) {
-    return createPhase('warmup', 0, warmupMs);
-  }
-  const roundsEndMs = getRoundsEndMs(config);
-  if (elapsedMs >= roundsEndMs) {
-    return createPhase('cooldown', roundsEndMs, cooldownMs, rounds, sets);
-  }
-
-  const roundMs = workMs + restMs;
-  const setMs = rounds * roundMs - restMs + (setBreakMs ?? restMs);
-  const set = Math.min(Math.floor((elapsedMs - warmupMs) / setMs) + 1, sets);
-  const setStartMs = warmupMs + (set - 1) * setMs;
-  const round = Math.min(
-    Math.floor((elapsedMs - setStartMs) / roundMs) + 1,
-    rounds,
-  );
-  const workStartMs = setStartMs + (round - 1) * roundMs;
-  const workEndMs = workStartMs + workMs;
-
-  if (elapsedMs < workEndMs) {
-    return createPhase('work', workStartMs, workMs, round, set);
-  }
-  if (setBreakMs !== undefined && round === rounds && set < sets) {
-    return createPhase('setBreak', workEndMs, setBreakMs, round, set);
-  }
-  return createPhase('rest', workEndMs, restMs, round, set);
-}
-
-function getPomodoroPhase(config: ModeConfig, elapsedMs: number): Phase {
-  'worklet';
-  const {
-    focusMs = 0,
-    shortBreakMs = 0,
-    longBreakMs = 0,
-    cyclesBeforeLong = 1,
-  } = config;
-  const cycleMs = focusMs + shortBreakMs;
-  const periodMs = cyclesBeforeLong * cycleMs - shortBreakMs + longBreakMs;
-  const periodStartMs = Math.floor(elapsedMs / periodMs) * periodMs;
-  const cycle = Math.min(
-    Math.floor((elapsedMs - periodStartMs) / cycleMs) + 1,
-    cyclesBeforeLong,
-  );
-  const focusStartMs = periodStartMs + (cycle - 1) * cycleMs;
-  const focusEndMs = focusStartMs + focusMs;
-
-  if (elapsedMs < focusEndMs) {
-    return createPhase('focus', focusStartMs, focusMs, cycle);
-  }
-  return cycle === cyclesBeforeLong
-    ? createPhase('longBreak', focusEndMs, longBreakMs, cycle)
-    : createPhase('shortBreak', focusEndMs, shortBreakMs, cycle);
-}
-
-/** Infinity for the modes that run until they are stopped. */
-export function getTotalMs({ mode, config }: TimerSetup): number {
-  'worklet';
-  switch (mode) {
-    case 'countdown':
-      return config.durationMs ?? 0;
-    case 'interval':
-      return getRoundsEndMs(config) + (config.cooldownMs ?? 0);
-    default:
-      return Infinity;
-  }
+  return {
+    ...phase,
+    startMs: phase.startMs + startShiftMs,
+    endMs: phase.endMs + endShiftMs,
+  };
 }
 
 /** Null in the modes that count up, and from the finish on. */
-export function getPhaseAt(setup: TimerSetup, elapsedMs: number): Phase | null {
+export function getPhaseAt(plan: Plan, elapsedMs: number): Phase | null {
   'worklet';
-  const totalMs = getTotalMs(setup);
-  if (elapsedMs >= totalMs) {
+  const { root, extensions, totalMs } = plan;
+  if (!root || elapsedMs >= totalMs) {
     return null;
   }
-  switch (setup.mode) {
-    case 'countdown':
-      return createPhase('countdown', 0, totalMs);
-    case 'interval':
-      return getIntervalPhase(setup.config, elapsedMs);
-    case 'pomodoro':
-      return getPomodoroPhase(setup.config, elapsedMs);
-    default:
-      return null;
+  let shiftMs = 0;
+  for (const { phaseIndex, addedMs } of extensions) {
+    const extendedPhase = shiftPhase(
+      findPlannedPhase(root, 'phaseCount', phaseIndex),
+      shiftMs,
+      shiftMs + addedMs,
+    );
+    if (elapsedMs < extendedPhase.startMs) {
+      break;
+    }
+    if (elapsedMs < extendedPhase.endMs) {
+      return extendedPhase;
+    }
+    shiftMs += addedMs;
   }
+  return shiftPhase(
+    findPlannedPhase(root, 'durationMs', elapsedMs - shiftMs),
+    shiftMs,
+    shiftMs,
+  );
+}
+
+/** The phase at `fromMs` and those after it, up to `maxCount` in all. */
+export function listPhases(
+  plan: Plan,
+  fromMs: number,
+  maxCount: number,
+): Phase[] {
+  const phases: Phase[] = [];
+  let phase = getPhaseAt(plan, fromMs);
+  while (phase && phases.length < maxCount) {
+    phases.push(phase);
+    phase = getPhaseAt(plan, phase.endMs);
+  }
+  return phases;
 }

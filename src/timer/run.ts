@@ -1,95 +1,170 @@
-import type { SessionState } from '../../protocol/sessionState';
+/** A run keeps its starts, pauses and jumps. Its status and time are derived from them. */
+import { MAX_RUN_EVENT_COUNT } from '../../protocol/limits';
+import type {
+  Author,
+  PhaseExtension,
+  RunEvent,
+  RunHistory,
+  RunLap,
+  TimerStatus,
+  Timing,
+} from '../../protocol/run';
+import type { TimerSetup } from '../../protocol/timerSetup';
 import {
   getElapsedMs,
   getHostMsAtElapsed,
   getStatusAtElapsed,
+  type TimingState,
 } from './elapsed';
-import { getTotalMs } from './phases';
+import { compilePlan, type Plan } from './plan';
 
-/** A span of host time from a start or skip to the following pause. */
-export interface RunSegment {
-  startHostMs: number;
-  endHostMs: number;
-  startElapsedMs: number;
-}
-
-/** The broadcast state plus the history needed to judge events that arrive late. */
 export interface Run {
-  state: SessionState;
-  /** Oldest first. A guest has none. */
-  segments: RunSegment[];
+  id: string;
+  setup: TimerSetup;
+  history: RunHistory;
+  extensions: PhaseExtension[];
+  /** Set once the host has seen the end pass. Any change to the history clears it. */
+  isFinished: boolean;
+  /** In time order, including the struck ones. */
+  laps: RunLap[];
+  authors: Author[];
 }
-
-export type SessionOptions = Pick<
-  SessionState,
-  'mode' | 'config' | 'title' | 'guestsCanControl'
->;
 
 export function createRun(
-  options: SessionOptions,
-  code: string,
-  hostId: string,
-  hostNowMs: number,
+  id: string,
+  { mode, config }: TimerSetup,
+  createdAtMs: number,
 ): Run {
-  const { mode, config, title, guestsCanControl } = options;
   return {
-    state: {
-      code,
-      mode,
-      config,
-      title,
-      guestsCanControl,
-      hostId,
+    id,
+    setup: { mode, config },
+    history: createHistory({
       status: 'idle',
-      anchorMs: Math.floor(hostNowMs),
+      anchorMs: createdAtMs,
       accumulatedMs: 0,
-      laps: [],
-      lapAuthors: [],
-      version: 0,
-      epoch: 0,
-      runId: 0,
-      startCount: 0,
-    },
-    segments: [],
+    }),
+    extensions: [],
+    isFinished: false,
+    laps: [],
+    authors: [],
   };
 }
 
-/** Applies `changes` and increments the version. */
-export function updateRun(
-  run: Run,
-  changes: Partial<SessionState>,
-  segments: RunSegment[] = run.segments,
-): Run {
+export function createHistory({
+  status,
+  anchorMs,
+  accumulatedMs,
+}: Timing): RunHistory {
   return {
-    state: { ...run.state, ...changes, version: run.state.version + 1 },
-    segments,
+    createdAtMs: anchorMs,
+    origin: { status, anchorMs, accumulatedMs },
+    events: [],
+    jumpCount: 0,
   };
 }
 
-/** A new epoch makes the guests discard their clock samples and sync again. */
-export function incrementEpoch(run: Run): Run {
-  return updateRun(run, { epoch: run.state.epoch + 1 });
+export function getRunPlan({ setup, extensions }: Run): Plan {
+  return compilePlan(setup, extensions);
 }
 
-/** Returns `run` itself unless its end has passed and is not yet recorded. */
-export function commitFinish(run: Run, hostNowMs: number): Run {
-  const { state } = run;
-  if (
-    getStatusAtElapsed(state, getElapsedMs(state, hostNowMs)) === state.status
-  ) {
-    return run;
+function applyRunEvent(timing: TimingState, event: RunEvent): TimingState {
+  const elapsedMs = getElapsedMs(timing, event.atMs);
+  const anchored = {
+    ...timing,
+    anchorMs: event.atMs,
+    accumulatedMs: elapsedMs,
+  };
+  switch (event.type) {
+    case 'start':
+      return { ...anchored, status: 'running' };
+    case 'pause':
+      return elapsedMs < timing.totalMs
+        ? { ...anchored, status: 'paused' }
+        : timing;
+    case 'jump':
+      return { ...anchored, accumulatedMs: event.toMs };
   }
-  const totalMs = getTotalMs(state);
-  return updateRun(run, {
-    status: 'finished',
-    accumulatedMs: totalMs,
-    anchorMs: getHostMsAtElapsed(state, totalMs),
+}
+
+function replayEvents(run: Run, events: readonly RunEvent[]): TimingState {
+  return events.reduce(applyRunEvent, {
+    ...run.history.origin,
+    totalMs: getRunPlan(run).totalMs,
   });
 }
 
-export type Revision = Pick<SessionState, 'epoch' | 'version'>;
+/** The timing that was in force at `hostMs`. */
+export function getTimingAt(run: Run, hostMs: number): TimingState {
+  return replayEvents(
+    run,
+    run.history.events.filter(({ atMs }) => atMs <= hostMs),
+  );
+}
 
-/** Orders by epoch, then version. Positive when `first` is newer. */
-export function compareRevisions(first: Revision, second: Revision): number {
-  return first.epoch - second.epoch || first.version - second.version;
+export function getElapsedAt(run: Run, hostMs: number): number {
+  return getElapsedMs(getTimingAt(run, hostMs), hostMs);
+}
+
+export function getStatusAt(run: Run, hostMs: number): TimerStatus {
+  const timing = getTimingAt(run, hostMs);
+  return getStatusAtElapsed(timing, getElapsedMs(timing, hostMs));
+}
+
+/** The timing after the latest event. */
+export function getTiming(run: Run): TimingState {
+  const timing = replayEvents(run, run.history.events);
+  const { totalMs } = timing;
+  return run.isFinished
+    ? {
+        status: 'finished',
+        anchorMs: getHostMsAtElapsed(timing, totalMs),
+        accumulatedMs: totalMs,
+        totalMs,
+      }
+    : timing;
+}
+
+export function hasEventAfter(
+  run: Run,
+  type: RunEvent['type'],
+  hostMs: number,
+): boolean {
+  return run.history.events.some(
+    event => event.type === type && event.atMs > hostMs,
+  );
+}
+
+/** Whether the events around `hostMs` were folded into the origin. */
+export function precedesHistory(
+  { history: { origin } }: Run,
+  hostMs: number,
+): boolean {
+  return origin.status !== 'idle' && hostMs < origin.anchorMs;
+}
+
+/** Folds the oldest of `events` into the origin when there are too many. */
+export function replaceEvents(run: Run, events: readonly RunEvent[]): Run {
+  const { status, anchorMs, accumulatedMs } = replayEvents(
+    run,
+    events.slice(0, -MAX_RUN_EVENT_COUNT),
+  );
+  return {
+    ...run,
+    isFinished: false,
+    history: {
+      ...run.history,
+      origin: { status, anchorMs, accumulatedMs },
+      events: events.slice(-MAX_RUN_EVENT_COUNT),
+    },
+  };
+}
+
+/** Inserts in time order, so that an event that arrives late counts at its own time. */
+export function insertEvent(run: Run, event: RunEvent): Run {
+  const { events } = run.history;
+  return replaceEvents(run, [
+    ...events.filter(({ atMs }) => atMs <= event.atMs),
+    event,
+    ...events.filter(({ atMs }) => atMs > event.atMs),
+  ]);
 }

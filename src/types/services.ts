@@ -1,6 +1,7 @@
 import type { TimeSource } from '../timer/clock/timeSource';
 import type { CueKind } from '../timer/cues';
 import type { OpenSocket } from './realtime';
+import type { ThemeChoice } from './records';
 import type { Cancel, Scheduler } from './time';
 
 export interface Visibility {
@@ -31,7 +32,8 @@ export interface KeyValueStorage {
   onExternalChange?(listener: (key: string) => void): Cancel;
 }
 
-export interface AutoplayPolicy {
+/** Something that a browser allows only after a tap. */
+export interface GestureGate {
   isBlocked(): boolean;
   onChange(listener: () => void): Cancel;
   /** Effective only during a user gesture. */
@@ -45,16 +47,29 @@ export interface SoundPlayer {
   /** Makes the cue audible in `delayMs`. */
   scheduleCue(kind: CueKind, delayMs: number): CancelSound;
   /** Present where sound needs a user gesture first. */
-  autoplayPolicy?: AutoplayPolicy;
+  gestureGate?: GestureGate;
+  /** Present where the silent switch mutes cues. Unlocking overrides the switch, which pauses other audio. */
+  silentSwitchGate?: GestureGate;
 }
 
+/** Uses only voices that are on the device. */
+export interface Speech {
+  /** Keeps a voice ready until the result is called. */
+  prepareVoice(): Cancel;
+  /** Replaces whatever is being spoken. */
+  speakText(text: string): void;
+  stopSpeaking(): void;
+}
+
+export type VibrationKind = CueKind | 'lap';
+
 export interface Haptics {
-  playCue(kind: CueKind): void;
+  playPattern(kind: VibrationKind): void;
 }
 
 export interface WakeLock {
-  /** Keeps the screen on until the result is called. One holder at a time. */
-  acquire(): Cancel;
+  /** Keeps the screen on until the result is called, and reports whether that awaits a tap. One holder at a time. */
+  acquire(onNeedsTap: (needsTap: boolean) => void): Cancel;
 }
 
 export interface TextFile {
@@ -82,6 +97,9 @@ export interface AppWindow {
   onShortcut(key: string, listener: (inputTimestampMs: number) => void): Cancel;
   /** Reports pointer movement and key presses. */
   onActivity(listener: () => void): Cancel;
+  /** Sets the session that this tab reports to the others. */
+  setOpenSessionId(id: string | null): void;
+  isSessionOpenElsewhere(id: string): Promise<boolean>;
 }
 
 export interface DeepLinks {
@@ -92,6 +110,8 @@ export interface DeepLinks {
 /** Everything platform-specific. An entry point passes one of these to `App`. */
 export interface Services {
   timeSource: TimeSource;
+  /** Converts an input event's timestamp to the monotonic clock. Every call improves the conversion. */
+  convertInputTimestamp(inputTimestampMs: number): number;
   scheduler: Scheduler;
   visibility: Visibility;
   random: RandomSource;
@@ -101,7 +121,10 @@ export interface Services {
   /** The server's http(s) origin, used in links unless the relay names a public one. */
   serverOrigin: string;
   sound: SoundPlayer;
-  haptics: Haptics;
+  /** Absent, like `haptics`, where the device has none. */
+  speech?: Speech;
+  haptics?: Haptics;
+  setColorScheme(theme: ThemeChoice): void;
   wakeLock: WakeLock;
   sharing: Sharing;
   deepLinks?: DeepLinks;

@@ -45,7 +45,7 @@ const VALID_MESSAGES = [
   })),
   { type: 'ping', t0: 1, from: '1', relayPingTime: 2 },
   { type: 'pong', t0: 1, hostTime: 2, to: '2', relayPongTime: 3, relayId: 'r' },
-  { type: 'ack', to: '2', eventId: 'e', result: 'stale', epoch: 1, version: 1 },
+  { type: 'rename', displayName: 'Lane 2' },
   {
     type: 'presence',
     count: 2,

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { MAX_UNKNOWN_CODES_PER_WINDOW } from '../../backend/limits/codeLimiter';
 import { MESSAGE_BURST_SIZE } from '../../backend/limits/messageRate';
+import { MAX_HOST_FRAME_BYTES } from '../../protocol/limits';
 import { generateSessionCode } from '../../protocol/sessionCode';
 import { createSampleState } from '../support/rawClient';
 import { CODE, startRelay, startRoom } from './relayFixture';
@@ -103,9 +104,9 @@ test("a guest's frame over 2 kB is refused", async () => {
   ]).toEqual(['frame-too-large', 1008]);
 });
 
-test("a host's frame over 256 kB closes its socket with 1009", async () => {
+test("a host's frame over the limit closes its socket with 1009", async () => {
   const { host } = await startRoom();
-  host.socket.send('x'.repeat(256 * 1024 + 1));
+  host.socket.send('x'.repeat(MAX_HOST_FRAME_BYTES + 1));
   expect(await host.closeCode).toBe(1009);
 });
 
@@ -168,3 +169,73 @@ test('a link that answers no pings is dropped', async () => {
     deadGuest.inbox.filter(message => message.type === 'heartbeat'),
   ).toHaveLength(3);
 });
+
+describe('an address that has used up its claims', () => {
+  const MAX_CLAIM_COUNT = 5;
+
+  async function exhaustClaims(server) {
+    const client = await server.connectClient();
+    for (let claimIndex = 0; claimIndex < MAX_CLAIM_COUNT; claimIndex++) {
+      await client.join('host', { code: generateSessionCode(randomBytes) });
+      client.send({ type: 'leave' });
+    }
+    await exhaustGuesses(client);
+  }
+
+  test('still lets a host and its guests find each other', async () => {
+    const { hostTag } = (await startRoom()).guest.answer;
+    const server = await startRelay({
+      MAX_SOCKETS_PER_ADDRESS: String(MAX_CLAIM_COUNT),
+    });
+    await exhaustClaims(server);
+    await server.joinClient('host', { hostKey: 'secret' });
+    expect(
+      (await server.joinClient('guest', { hostTag })).answer.hostConnected,
+    ).toBe(true);
+  });
+
+  test('gets the same answer for a live code as for a free one', async () => {
+    const server = await startRelay({
+      ...BEHIND_PROXY,
+      MAX_SOCKETS_PER_ADDRESS: String(MAX_CLAIM_COUNT),
+    });
+    await (await connectFrom(server, '192.0.2.1')).join('host');
+    await exhaustClaims(server);
+    const liveClaim = await server.joinClient('host');
+    const freeClaim = await server.joinClient('host', { code: 'XYZ789' });
+    await Promise.all([liveClaim.flushMessages(), freeClaim.flushMessages()]);
+    expect([liveClaim.answer, liveClaim.inbox]).toEqual([
+      freeClaim.answer,
+      freeClaim.inbox,
+    ]);
+  });
+});
+
+test('a stranger who waits on a live code does not get it when its host reloads', async () => {
+  const { joinClient } = await startRelay();
+  const host = await joinClient('host', { hostKey: 'secret' });
+  await joinClient('host', { hostKey: 'stranger' });
+  host.send({ type: 'leave' });
+  await host.flushMessages();
+  await joinClient('host', { hostKey: 'secret' });
+  expect((await joinClient('guest')).answer.hostTag).toBe(host.answer.hostTag);
+});
+
+test.each([
+  ['resync', guest => guest.send({ type: 'resync' })],
+  ['join', guest => guest.sendJoin('guest')],
+])(
+  'a guest that repeats %s 50 times reaches the host only a few times',
+  async (_, sendRequest) => {
+    const { host, guest } = await startRoom();
+    for (let requestIndex = 0; requestIndex < 50; requestIndex++) {
+      sendRequest(guest);
+    }
+    await guest.flushMessages();
+    await host.flushMessages();
+    expect(
+      host.inbox.filter(({ type }) => type === 'joined' || type === 'resync')
+        .length,
+    ).toBeLessThanOrEqual(5);
+  },
+);

@@ -1,5 +1,6 @@
 import { parseDisplayedMs } from '../support/appPage';
 import { installSoundRecorder, listSoundTimes } from '../support/pageProbes';
+import { RawClient } from '../support/rawClient';
 import {
   CONNECTION_FAILURE,
   expect,
@@ -17,7 +18,7 @@ test('create and share', async ({ host }) => {
     `${host.origin}/join/${await host.getById('share-code').innerText()}`,
   );
   await host.pressButton('Close');
-  await host.pressButton('Leave');
+  await host.pressButton('Back');
   await expect(host.getText('No presets yet – create a session')).toBeVisible();
 });
 
@@ -158,7 +159,7 @@ test('presets', async ({ host }) => {
     fields: { 'Session title': 'Revision' },
     saveAsPreset: true,
   });
-  await host.pressButton('Leave');
+  await host.pressButtons('Menu', 'Leave');
   await host.openTab('Presets');
   await host.pressButton('Delete Revision');
   await host.pressDialogButton('Delete');
@@ -178,4 +179,35 @@ test('host loss', async ({ host, guest }) => {
   await expect(guest.getText('Host disconnected')).toBeVisible();
   const remainingMs = await guest.readTimeMs();
   await expect.poll(() => guest.readTimeMs()).toBeLessThan(remainingMs);
+});
+
+test('a guest that knows only the plain protocol follows and controls the timer', async ({
+  host,
+  server,
+}) => {
+  await host.createSession('Stopwatch', { guestsCanControl: true });
+  const client = await RawClient.connect(
+    server.origin,
+    await host.shareSession(),
+  );
+  await host.pressButtons('Start', 'Lap');
+  expect((await client.join('guest')).count).toBe(2);
+  const { state } = await client.receiveMessage('state');
+  client.send({ type: 'ping', t0: 123 });
+  const { hostTime } = await client.receiveMessage('pong');
+  client.send({
+    type: 'control',
+    event: {
+      type: 'pause',
+      byDeviceId: 'plain',
+      sentAtHostMs: hostTime,
+      baseVersion: state.version,
+    },
+  });
+  await expect(host.getText('Guest-7K2M paused the timer')).toBeVisible();
+  client.socket.close();
+  expect(state).toMatchObject({ status: 'running', laps: [{ index: 1 }] });
+  expect(await host.readTimeMs()).toBeGreaterThan(
+    state.accumulatedMs + hostTime - state.anchorMs - 11,
+  );
 });

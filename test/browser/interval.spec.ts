@@ -69,7 +69,7 @@ for (const viewport of [
   { width: 320, height: 568 },
   { width: 568, height: 320 },
 ]) {
-  test(`the toast stays above the time at ${viewport.width} by ${viewport.height}`, async ({
+  test(`the toast covers nothing at ${viewport.width} by ${viewport.height}`, async ({
     host,
   }) => {
     await host.page.setViewportSize(viewport);
@@ -77,11 +77,16 @@ for (const viewport of [
       fields: { 'Exercise names': 'Wide-grip mountain climbers 30' },
     });
     await host.pressButton('Start');
-    await host.page.waitForTimeout(300);
-    const toast = await host.page.getByRole('alert').boundingBox();
-    expect(toast.y + toast.height).toBeLessThan(
-      (await host.getById('time').boundingBox()).y,
-    );
+    const coveredTexts = await host.page.getByRole('alert').evaluate(toast => {
+      const { x, y, width, height } = toast.getBoundingClientRect();
+      const elements = [0.1, 0.5, 0.9].map(fraction =>
+        document.elementFromPoint(x + fraction * width, y + height / 2),
+      );
+      return elements
+        .filter(element => !element.contains(toast))
+        .map(element => element.textContent);
+    });
+    expect(coveredTexts).toEqual([]);
   });
 }
 

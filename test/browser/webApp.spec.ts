@@ -115,7 +115,7 @@ test('a session can be set up and shared by keyboard alone', async ({
   host,
 }) => {
   async function tabToAndPress(locator) {
-    await locator.waitFor();
+    await expect(locator).toBeEnabled();
     while (
       !(await locator.evaluate(element => element === document.activeElement))
     ) {
@@ -140,7 +140,7 @@ test.describe('a preset', () => {
       fields: { 'Session title': 'Eggs' },
       saveAsPreset: true,
     });
-    await host.pressButton('Leave');
+    await host.pressButtons('Menu', 'Leave');
     await host.openTab('Presets');
   });
 

@@ -29,7 +29,7 @@ async function countSplitRooms() {
       members.push(await devices.createGuest(members[0].state.code));
       await waitUntil(() =>
         members.every(
-          ({ snapshot }) => snapshot.participantCount === members.length,
+          ({ snapshot }) => snapshot.room.participantCount === members.length,
         ),
       );
     }),
@@ -70,9 +70,7 @@ test('no lap is lost when a relay dies', async () => {
   await stopProcess(relays[0].child);
   rooms.forEach(([, guest]) => guest.tapControl('lap'));
   await waitUntil(() =>
-    rooms.every(
-      ([, guest]) => guest.snapshot.unconfirmedLapTotals.length === 0,
-    ),
+    rooms.every(([, guest]) => guest.snapshot.undeliveredLaps.length === 0),
   );
   expect(rooms.map(([host]) => host.state.laps.length)).toEqual(
     Array(ROOM_COUNT).fill(1),

@@ -5,6 +5,8 @@ import {
 } from '@sayem314/react-native-keep-awake';
 import { AppState, NativeModules, Platform, Share } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
+import SpeechEngine from '@mhpdev/react-native-speech';
+import FileShare from 'react-native-share';
 import Sound from 'react-native-sound';
 import { createPhoneServices } from '../../src/services/phone/phoneServices';
 import { resolveServerOrigin } from '../../src/services/phone/serverOrigin';
@@ -26,6 +28,12 @@ jest.mock('react-native-device-info', () => ({
 }));
 jest.mock('react-native-haptic-feedback', () => ({
   triggerPattern: jest.fn(),
+}));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('@mhpdev/react-native-speech', () => ({
+  getAvailableVoices: jest.fn(),
+  speak: jest.fn(async () => {}),
+  stop: jest.fn(async () => {}),
 }));
 jest.mock('react-native-sound', () => {
   const MockSound = jest.fn(function (_fileName, _basePath, onLoad) {
@@ -96,7 +104,7 @@ describe('sound', () => {
 });
 
 test('the work cue vibrates twice, in silent mode too', () => {
-  createServicesOn('android').haptics.playCue('work');
+  createServicesOn('android').haptics.playPattern('work');
   expect(HapticFeedback.triggerPattern.mock.calls).toMatchObject([
     [
       [
@@ -149,12 +157,71 @@ test.each([
 });
 
 test('settings survive a relaunch in AsyncStorage', async () => {
-  const { storage, identity } = createServicesOn('android');
-  const firstSettings = await loadSettings(
-    createRecordStores(storage).settings,
-    identity,
-  );
-  expect(
-    await loadSettings(createRecordStores(storage).settings, identity),
-  ).toEqual(firstSettings);
+  const services = createServicesOn('android');
+  const launchApp = () =>
+    loadSettings(createRecordStores(services).settings, services);
+  const firstSettings = await launchApp();
+  expect(await launchApp()).toEqual(firstSettings);
+});
+
+test.each([
+  ['ios', 'Heat-1.csv'],
+  ['android', 'Heat-1'],
+])(
+  '%s shares a UTF-8 file that is named %s',
+  async (platform, expectedName) => {
+    await createServicesOn(platform).sharing.exportFile({
+      name: 'Heat-1.csv',
+      mimeType: 'text/csv',
+      content: '\uFEFFZoë',
+    });
+    expect(FileShare.open.mock.lastCall).toMatchObject([
+      { filename: expectedName, url: 'data:text/csv;base64,77u/Wm/Dqw==' },
+    ]);
+  },
+);
+
+describe('speech', () => {
+  async function speakOn(platform, voices) {
+    SpeechEngine.getAvailableVoices.mockResolvedValue(voices);
+    createServicesOn(platform).speech.speakText('Plank');
+    await jest.advanceTimersByTimeAsync(0);
+    return SpeechEngine.speak.mock.calls;
+  }
+
+  test('on iOS passes no option that would change the audio session', async () => {
+    expect(await speakOn('ios', [])).toEqual([['Plank']]);
+  });
+
+  test('on Android names a voice that is on the device', async () => {
+    expect(
+      await speakOn('android', [{ identifier: 'local', language: 'en-GB' }]),
+    ).toEqual([['Plank', { voice: 'local' }]]);
+  });
+
+  test('on Android is silent without such a voice', async () => {
+    expect(await speakOn('android', [])).toEqual([]);
+  });
+});
+
+describe("an iOS touch's timestamp", () => {
+  const SLEPT_MS = 5000;
+
+  test('is converted to the monotonic clock although the thread was busy for 1 s', () => {
+    const { convertInputTimestamp } = createServicesOn('ios');
+    convertInputTimestamp(performance.now() - SLEPT_MS);
+    const touchMs = performance.now();
+    jest.advanceTimersByTime(1000);
+    expect(convertInputTimestamp(touchMs - SLEPT_MS)).toBeCloseTo(touchMs);
+  });
+
+  test('is measured again after another sleep', () => {
+    const { convertInputTimestamp } = createServicesOn('ios');
+    convertInputTimestamp(performance.now());
+    const [, reportAppState] = AppState.addEventListener.mock.lastCall;
+    reportAppState('active');
+    expect(convertInputTimestamp(performance.now() - SLEPT_MS)).toBeCloseTo(
+      performance.now(),
+    );
+  });
 });

@@ -1,7 +1,8 @@
 import { runInNewContext } from 'node:vm';
-import { getRunningLapMs } from '../../src/timer/laps';
-import { formatMainTime, getRemainingFraction } from '../../src/timer/readout';
 import { readElapsedMs } from '../../src/timer/clock/timeSource';
+import { getRunningLapMs } from '../../src/timer/laps';
+import { compilePlan } from '../../src/timer/plan';
+import { formatMainTime, getRemainingFraction } from '../../src/timer/readout';
 import { POMODORO, STOPWATCH, TABATA } from '../support/setups';
 
 /** Rebuilds a worklet from its serialised code and closure, as the phone's UI runtime does. */
@@ -26,14 +27,19 @@ function copyToUiRuntime(value) {
 }
 
 const timing = {
-  state: { ...TABATA, status: 'running', anchorMs: 0, accumulatedMs: 0 },
+  timing: {
+    totalMs: 240_000,
+    status: 'running',
+    anchorMs: 0,
+    accumulatedMs: 0,
+  },
   timeBase: {
     monotonicMs: 0,
     wallMs: 0,
     hostMs: 0,
     rate: 0,
     residualMs: 0,
-    limitHostMs: null,
+    limitHostMs: Infinity,
     countsSleep: false,
   },
 };
@@ -41,20 +47,30 @@ const timeSource = { readMonotonicMs: () => 5000, readWallMs: () => 95_000 };
 
 test.each([
   ['readElapsedMs', readElapsedMs, [timing, timeSource], 95_000],
-  ['formatMainTime for a workout', formatMainTime, [TABATA, 95_000], '00:15'],
+  [
+    'formatMainTime for a workout',
+    formatMainTime,
+    [compilePlan(TABATA, [{ phaseIndex: 6, addedMs: 15_000 }]), 95_000],
+    '00:30',
+  ],
   [
     'formatMainTime for a Pomodoro',
     formatMainTime,
-    [POMODORO, 60_000],
+    [compilePlan(POMODORO), 60_000],
     '24:00',
   ],
   [
     'formatMainTime for a stopwatch',
     formatMainTime,
-    [STOPWATCH, 12_347],
+    [compilePlan(STOPWATCH), 12_347],
     '00:12.34',
   ],
-  ['getRemainingFraction', getRemainingFraction, [TABATA, 5000], 0.75],
+  [
+    'getRemainingFraction',
+    getRemainingFraction,
+    [compilePlan(TABATA), 5000],
+    0.75,
+  ],
   ['getRunningLapMs', getRunningLapMs, [32_000, 25_000], 7000],
 ])(
   '%s runs in an isolated runtime',

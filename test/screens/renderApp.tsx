@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { App } from '../../App';
+import { DOUBLE_TAP_GUARD_MS } from '../../src/hooks/useTapGuard';
 import { Simulation } from '../support/simulation';
 import { createStandInServices } from '../support/standInServices';
 
@@ -10,7 +11,7 @@ jest.mock(
 );
 
 // Jest's timers drive frames and toasts. The session's own clocks run on the simulation.
-jest.useFakeTimers({ doNotFake: ['nextTick'] });
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 
 /** Renders the whole app on a simulated phone. */
 export async function renderApp({
@@ -34,9 +35,19 @@ export async function renderApp({
     await act(() => simulation.advanceTime(durationMs));
     await act(() => jest.advanceTimersByTimeAsync(50));
   }
-  async function pressControl(name, role = 'button') {
-    fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  /** Waits out a tap guard first. */
+  async function pressControl(name, role = /^(button|tab)$/) {
+    const findControl = () => screen.getAllByRole(role, { name }).at(-1);
+    if (findControl().props.accessibilityState?.disabled) {
+      await advanceTime(DOUBLE_TAP_GUARD_MS);
+    }
+    fireEvent.press(findControl());
     await advanceTime(0);
+  }
+  async function pressControls(...names) {
+    for (const name of names) {
+      await pressControl(name);
+    }
   }
   async function typeText(label, text) {
     fireEvent.changeText(screen.getByLabelText(label), text);
@@ -66,6 +77,7 @@ export async function renderApp({
     services,
     advanceTime,
     pressControl,
+    pressControls,
     typeText,
     openSetup,
     startTimer,

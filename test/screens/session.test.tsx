@@ -15,6 +15,7 @@ describe('stopwatch', () => {
     await app.startTimer('Stopwatch');
     await app.advanceTime(5000);
     const button = screen.getByRole('button', { name: 'Pause' });
+    app.services.convertInputTimestamp(app.platform.clock.readUptimeMs());
     fireEvent(button, 'pressIn', {
       nativeEvent: {
         timestamp: app.services.timeSource.readMonotonicMs() - 80,
@@ -39,14 +40,13 @@ describe('stopwatch', () => {
     expect(secondLap).toHaveTextContent('200:15.0000:25.00+00:05.00Slowest');
   });
 
-  test.each(['Reset', 'Leave'])(
-    '%s asks before it erases laps',
-    async action => {
+  test.each([[['Reset']], [['Menu', 'Leave']]])(
+    '%j asks before it clears laps',
+    async buttonNames => {
       const app = await renderApp();
       await app.startTimer('Stopwatch');
-      await app.pressControl('Lap');
-      await app.pressControl(action);
-      expect(screen.getByText(/erases 1 lap/)).toBeOnTheScreen();
+      await app.pressControls('Lap', ...buttonNames);
+      expect(screen.getByText(/kept under Results/)).toBeOnTheScreen();
       await app.pressControl('Cancel');
       expect(screen.getAllByTestId('lap-row')).toHaveLength(1);
     },
@@ -105,15 +105,32 @@ describe('interval', () => {
     expect(app.platform.getPlayedSounds()).toHaveLength(1);
   });
 
-  test('the screen stays awake under Share and may sleep after Leave', async () => {
+  test.each([
+    ['Share', 1],
+    ['Back', 0],
+  ])('after %s, %d wake locks are held', async (buttonName, expectedCount) => {
     const app = await renderApp();
     await app.startTimer('Interval');
-    const lockCounts = [];
-    for (const name of ['Share', 'Close', 'Leave', 'Leave']) {
-      await app.pressControl(name);
-      lockCounts.push(app.services.requests.wakeLockCount);
-    }
-    expect(lockCounts).toEqual([1, 1, 1, 0]);
+    await app.pressControl(buttonName);
+    expect(app.services.requests.wakeLockCount).toBe(expectedCount);
+  });
+
+  test('the cues go on in Settings', async () => {
+    const app = await renderApp();
+    await app.startTimer('Interval');
+    await app.pressControls('Back', /^Settings/);
+    await app.advanceTime(21_000);
+    expect(app.platform.getPlayedSounds().at(-1).kind).toBe('rest');
+  });
+
+  test('one tap runs a finished workout again, from 1 s after the finish', async () => {
+    const app = await renderApp();
+    await app.startTimer('Interval');
+    await app.advanceTime(240_100);
+    await app.advanceTime(800);
+    expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+    await app.pressControl('Start');
+    expect(screen.getByTestId('phase')).toHaveTextContent('Work 1/8');
   });
 });
 
@@ -131,6 +148,7 @@ test('Share hands the link to the system dialog', async () => {
 test('a crash in the screen shows a way back and keeps the timer', async () => {
   const app = await renderApp();
   await app.startTimer('Stopwatch');
+  await app.advanceTime(1000);
   const consoleError = jest
     .spyOn(console, 'error')
     .mockImplementation(() => {});
@@ -138,7 +156,7 @@ test('a crash in the screen shows a way back and keeps the timer', async () => {
     throw new Error('Injected failure');
   });
   await app.pressControl('Full screen');
-  await app.advanceTime(7000);
+  await app.advanceTime(6000);
   await app.pressControl('Try again');
   consoleError.mockRestore();
   expect(readTime()).toBe('00:07.00');
@@ -149,12 +167,36 @@ test.each(['Stopwatch', 'Interval'])(
   async mode => {
     const app = await renderApp();
     await app.startTimer(mode);
-    await app.advanceTime(1000);
+    await app.advanceTime(3000);
     app.onRender.mockClear();
     for (let frameIndex = 0; frameIndex < 10; frameIndex++) {
       await app.advanceTime(310);
     }
-    expect(readTime()).toMatch(/^00:(04|16)/);
+    expect(readTime()).toMatch(/^00:(06|14)/);
     expect(app.onRender).not.toHaveBeenCalled();
   },
 );
+
+test.each([
+  ['unsupported-protocol', 'This version is out of date'],
+  ['too-many-codes', 'Too many attempts from this network'],
+])(
+  'Share names the cause when the relay answers %s',
+  async (reason, expectedText) => {
+    const app = await renderApp();
+    await app.startTimer('Stopwatch');
+    app.platform.link.shouldDropFrame = frame => frame.includes('"join"');
+    await app.pressControl('Share');
+    app.platform.link.injectFrame(JSON.stringify({ type: 'error', reason }));
+    await app.advanceTime(100);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+test('a device that cannot store says so on the timer', async () => {
+  const app = await renderApp();
+  app.platform.storage.isFull = true;
+  await app.startTimer('Stopwatch');
+  await app.advanceTime(60_000);
+  expect(screen.getByText('Changes aren’t being saved')).toBeOnTheScreen();
+});

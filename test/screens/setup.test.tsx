@@ -30,10 +30,10 @@ test("another mode's invalid field does not block Start", async () => {
 });
 
 test.each([
-  ['Tabata', '04:00'],
-  ['40/20', '10:00'],
-  ['Every minute on the minute', '10:00'],
-  ['Boxing rounds', '48:00'],
+  ['Tabata', '04:10'],
+  ['40/20', '09:50'],
+  ['Every minute on the minute', '10:10'],
+  ['Boxing rounds', '47:10'],
 ])('the %s chip gives a total of %s', async (chipName, expectedTotal) => {
   const app = await renderApp();
   await app.openSetup('Interval');
@@ -51,7 +51,7 @@ test('30/15 × 4 after a run of 45/15 × 4 has 30 s of work and a total of 03:00
     await app.typeText('Rounds', '4');
   }
   await fillWorkout('45');
-  for (const name of ['Start session', 'Start', 'Leave', 'Leave']) {
+  for (const name of ['Start session', 'Start', 'Menu', 'Leave', 'Leave']) {
     await app.pressControl(name);
   }
   await fillWorkout('30');
@@ -69,14 +69,14 @@ test('a preset on Home reopens Setup with its further options', async () => {
   await app.typeText('Exercise names', 'Squats\r\n\r\nPlank');
   await app.typeText('Session title', 'Legs');
   await app.pressControl('Save as preset', 'checkbox');
-  for (const name of ['Start session', 'Leave', /Legs/]) {
+  for (const name of ['Start session', 'Menu', 'Leave', /Legs/]) {
     await app.pressControl(name);
   }
   expect(screen.getByLabelText('Sets')).toHaveDisplayValue('3');
   expect(screen.getByLabelText('Exercise names')).toHaveDisplayValue(
     'Squats\nPlank',
   );
-  expect(screen.getByLabelText('No rest')).toBeChecked();
+  expect(screen.getByText('Switched off under More options')).toBeOnTheScreen();
 });
 
 test('Back asks before it discards typed text', async () => {
@@ -94,7 +94,7 @@ test('a preset can be renamed', async () => {
   await app.pressControl('Save as preset', 'checkbox');
   for (const name of [
     'Start session',
-    'Leave',
+    'Back',
     /^Presets/,
     'Rename Stopwatch',
   ]) {
@@ -120,4 +120,106 @@ test('Home reports a record that cannot be read', async () => {
   storage.items.set('sametick/preset/broken', '{');
   await renderApp({ storage });
   expect(screen.getByText('1 saved item can’t be read')).toBeOnTheScreen();
+});
+
+test('a chosen chip looks chosen until a field differs', async () => {
+  const app = await renderApp();
+  await app.openSetup('Interval');
+  await app.pressControl('Tabata');
+  expect(screen.getByRole('button', { name: 'Tabata' })).toBeSelected();
+  await app.typeText('Rounds', '9');
+  expect(screen.getByRole('button', { name: 'Tabata' })).not.toBeSelected();
+});
+
+test.each([
+  ['Exercise names', 'A\nB\nC\nPlank', /^Plank won’t run/],
+  ['Set break seconds', '30', /^The set break won’t run/],
+])(
+  'with 3 rounds and one set, %s of %j is reported as unused',
+  async (label, text, expectedNote) => {
+    const app = await renderApp();
+    await app.openSetup('Interval');
+    await app.typeText('Rounds', '3');
+    await app.pressControl('More options');
+    await app.typeText(label, text);
+    expect(screen.getByText(expectedNote)).toBeOnTheScreen();
+  },
+);
+
+test('the reason for a disabled Start session is beside the button', async () => {
+  const app = await renderApp();
+  await app.openSetup('Interval');
+  await app.typeText('Rounds', '');
+  expect(screen.getByText(/^Check “Rounds”/)).toBeOnTheScreen();
+});
+
+test('More options stays open while Sets is cleared and typed again', async () => {
+  const app = await renderApp();
+  await app.openSetup('Interval');
+  await app.pressControl('More options');
+  for (const text of ['', '1', '12']) {
+    await app.typeText('Sets', text);
+  }
+  expect(screen.getByLabelText('Sets')).toHaveDisplayValue('12');
+});
+
+test("a countdown's total includes overflowing seconds", async () => {
+  const app = await renderApp();
+  await app.openSetup('Countdown');
+  await app.typeText('Duration seconds', '90');
+  expect(screen.getByTestId('workout-total')).toHaveTextContent('06:30');
+});
+
+describe('saving a preset', () => {
+  async function editSavedPreset() {
+    const app = await renderApp();
+    await app.openSetup('Interval');
+    await app.typeText('Session title', 'Legs');
+    await app.pressControls('Save', 'Save', 'Back', /^Presets/, 'Edit Legs');
+    await app.typeText('Rounds', '5');
+    return app;
+  }
+  const listSavedRounds = app =>
+    readStoredRecords(app, 'preset').map(
+      ({ name, config }) => `${name}: ${config.rounds}`,
+    );
+
+  test('updates the one that was opened', async () => {
+    const app = await editSavedPreset();
+    await app.pressControls('Save', 'Save');
+    expect(listSavedRounds(app)).toEqual(['Legs: 5']);
+  });
+
+  test('as new needs a name of its own', async () => {
+    const app = await editSavedPreset();
+    await app.pressControls('Save', 'Save as new');
+    expect(screen.getByText('Another preset has this name.')).toBeOnTheScreen();
+    await app.typeText('Preset name', 'Short legs');
+    await app.pressControl('Save as new');
+    expect(listSavedRounds(app)).toEqual(['Legs: 8', 'Short legs: 5']);
+  });
+
+  test('under a title that is too long asks for a name that fits', async () => {
+    const app = await renderApp();
+    await app.openSetup('Interval');
+    await app.typeText(
+      'Session title',
+      'Tuesday evening circuit class beginners',
+    );
+    await app.pressControl('Save as preset', 'checkbox');
+    await app.pressControl('Start session');
+    await app.typeText('Preset name', 'Tuesday beginners');
+    await app.pressControl('Save');
+    expect(listSavedRounds(app)).toEqual(['Tuesday beginners: 8']);
+  });
+});
+
+test('a display name that grows too long is not saved in part', async () => {
+  const app = await renderApp();
+  await app.pressControl(/^Settings/);
+  await app.typeText('Display name', 'x'.repeat(20));
+  await app.typeText('Display name', 'x'.repeat(24));
+  expect(readStoredRecords(app, 'settings')).toMatchObject([
+    { displayName: '' },
+  ]);
 });

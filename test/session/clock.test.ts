@@ -114,7 +114,7 @@ test('a guest reports no bound until its first burst is complete', async () => {
     profile: NETWORK_PROFILES.cellular,
   });
   const guest = await simulation.createGuest(host);
-  expect(guest.controller.getSyncBoundMs()).toBeNull();
+  expect(guest.commands.readSyncBoundMs()).toBeNull();
 });
 
 test('a guest sends three bursts of 5 pings in its first 10 s, then one about every 30 s', async () => {
@@ -137,7 +137,7 @@ test.each(Object.keys(NETWORK_PROFILES))(
     for (let sampleIndex = 0; sampleIndex < 200; sampleIndex++) {
       await simulation.advanceTime(3000);
       expect(Math.abs(guest.getHostNowMs() - host.getHostNowMs())).toBeLessThan(
-        guest.controller.getSyncBoundMs(),
+        guest.commands.readSyncBoundMs(),
       );
     }
   },
@@ -164,7 +164,7 @@ test.each([1, 2, 3, 4, 5])(
 
 test('a clock set back while the host is closed does not freeze the resumed timer', async () => {
   const { simulation, host } = await startPair(STOPWATCH);
-  host.killApp();
+  await host.killApp();
   host.platform.clock.stepWallClock(-3_600_000);
   await host.resumeSession();
   await simulation.advanceTime(5000);

@@ -1,17 +1,22 @@
 import fc from 'fast-check';
-import { getPhaseAt, getTotalMs } from '../../src/timer/phases';
-import { listWorkoutPhases } from '../../src/timer/workout';
+import { compilePlan } from '../../src/timer/plan';
 import {
   intervalConfigArbitrary,
   PROPERTY_OPTIONS,
 } from '../support/arbitraries';
 import { NETWORK_PROFILES } from '../support/networkProfiles';
 import {
+  DEFAULT_PLATFORM,
+  PLATFORM_PROFILES,
+} from '../support/platformProfiles';
+import {
   createCountdown,
   createInterval,
+  listWorkoutPhases,
   POMODORO,
   TABATA,
 } from '../support/setups';
+import { reconnectDevice } from './deviceActions';
 import { startPair } from './startPair';
 
 /** Adds `listSounds`, which returns entries such as "rest@20" in seconds since the start. */
@@ -59,7 +64,7 @@ describe('settings', () => {
     const { simulation, guest, listSounds } = await startListening(
       createInterval({ workMs: 30_000, rounds: 1 }),
     );
-    Object.assign(guest.settings, settings);
+    guest.updateSettings(settings);
     guest.platform.setForeground(isForeground);
     await simulation.advanceTime(31_000);
     return { sounds: listSounds(guest), vibrations: guest.platform.vibrations };
@@ -86,12 +91,14 @@ describe('settings', () => {
   test.each([
     ['sound off', { sound: false }, true, [0, 6]],
     ['vibration off', { vibration: false }, true, [6, 0]],
-    ['a hidden tab', {}, false, [0, 0]],
+    ['the background', {}, false, [0, 0]],
     [
-      'a hidden tab with alerts kept on',
+      'the background with alerts kept on',
       { alertWhenHidden: true },
       false,
-      [6, 6],
+      PLATFORM_PROFILES[DEFAULT_PLATFORM].supportsBackgroundAlerts
+        ? [6, 6]
+        : [0, 0],
     ],
   ])(
     '%s plays the expected numbers of sounds and vibrations',
@@ -106,8 +113,7 @@ describe('settings', () => {
       createCountdown(5000),
     );
     await simulation.advanceTime(4900);
-    guest.settings.sound = false;
-    guest.controller.handleSettingsChange();
+    guest.updateSettings({ sound: false });
     await simulation.advanceTime(1000);
     expect(listSounds(guest)).toEqual([]);
   });
@@ -116,7 +122,7 @@ describe('settings', () => {
 test.each([
   ['Pause', host => host.tapControl('pause')],
   ['Reset', host => host.tapControl('reset')],
-  ['Leave', host => host.controller.leaveSession()],
+  ['Leave', host => host.commands.leaveSession()],
 ])('%s with 2.5 s left cancels every further cue', async (_, interrupt) => {
   const { simulation, host, listSounds } = await startListening(TABATA);
   await simulation.advanceTime(17_500);
@@ -173,9 +179,9 @@ test('joining a Tabata at 95 s first shows Work 4/8 with 00:15', async () => {
   const { simulation, host } = await startPair(TABATA);
   await simulation.advanceTime(95_000);
   const guest = await simulation.createGuest(host);
-  expect(getPhaseAt(TABATA, guest.getElapsedMs())).toMatchObject({
+  expect(guest.getPhase()).toMatchObject({
     kind: 'work',
-    round: 4,
+    round: { number: 4 },
   });
   expect(guest.readDisplay()).toBe('00:15');
 });
@@ -184,10 +190,10 @@ test('a Tabata that sleeps from 5 s to 205 s plays no backlog', async () => {
   const { simulation, guest, listSounds } = await startListening(TABATA);
   await simulation.advanceTime(5100);
   await simulation.sleepDevice(guest, 200_000);
-  expect([
-    getPhaseAt(TABATA, guest.getElapsedMs()),
-    guest.readDisplay(),
-  ]).toMatchObject([{ kind: 'rest', round: 7 }, '00:05']);
+  expect([guest.getPhase(), guest.readDisplay()]).toMatchObject([
+    { kind: 'rest', round: { number: 7 } },
+    '00:05',
+  ]);
   await simulation.advanceTime(6000);
   expect(listSounds(guest)).toEqual([
     'work@0',
@@ -208,10 +214,10 @@ test('the default Pomodoro hidden for 27 minutes is in a short break with 03:00'
   const { simulation, guest } = await startPair(POMODORO);
   guest.platform.setForeground(false);
   await simulation.advanceTime(27 * 60_000 + 200);
-  expect([
-    getPhaseAt(POMODORO, guest.getElapsedMs()).kind,
-    guest.readDisplay(),
-  ]).toEqual(['shortBreak', '03:00']);
+  expect([guest.getPhase().kind, guest.readDisplay()]).toEqual([
+    'shortBreak',
+    '03:00',
+  ]);
 });
 
 test('after two focus periods and a reset, the long break begins at 1:55:00', async () => {
@@ -220,7 +226,7 @@ test('after two focus periods and a reset, the long break begins at 1:55:00', as
   host.tapControl('reset');
   host.tapControl('start');
   await simulation.sleepDevice(host, 115 * 60_000 + 1000);
-  expect(getPhaseAt(POMODORO, host.getElapsedMs())).toMatchObject({
+  expect(host.getPhase()).toMatchObject({
     kind: 'longBreak',
     startMs: 115 * 60_000,
   });
@@ -251,10 +257,159 @@ test('a guest that reloads just after the finish does not alert again', async ()
     createCountdown(5000),
   );
   await simulation.advanceTime(5200);
-  guest.killApp();
-  guest.controller.joinSession(host.state.code);
+  await guest.killApp();
+  guest.commands.joinSession(host.state.code);
   await simulation.advanceTime(5000);
   expect(listSounds(guest)).toEqual(['finish@5']);
+});
+
+describe('going back re-arms a cue', () => {
+  test('after Previous phase', async () => {
+    const { simulation, host, guest, listSounds } =
+      await startListening(TABATA);
+    guest.updateSettings({ warningCues: false });
+    await simulation.advanceTime(21_000);
+    host.tapControl('previous');
+    await simulation.advanceTime(21_000);
+    expect(listSounds(guest)).toEqual([
+      'work@0',
+      'rest@20',
+      'work@21',
+      'rest@41',
+    ]);
+  });
+
+  test('after a Pause that an offline guest missed', async () => {
+    const { simulation, host, guest, listSounds } = await startListening(
+      createCountdown(5000),
+    );
+    await simulation.advanceTime(1000);
+    guest.platform.link.goOffline();
+    host.tapControl('pause');
+    await simulation.advanceTime(5000);
+    await reconnectDevice(simulation, guest);
+    host.tapControl('start');
+    await simulation.advanceTime(5000);
+    expect(listSounds(guest)).toEqual(['finish@5', 'finish@16']);
+  });
+
+  test('after a Skip that timed out', async () => {
+    const { simulation, guest, listSounds } = await startListening(TABATA);
+    await simulation.advanceTime(2000);
+    guest.platform.link.goOffline();
+    guest.tapControl('skip');
+    await simulation.advanceTime(29_000);
+    expect(listSounds(guest)).toEqual(
+      expect.arrayContaining(['rest@20', 'work@30']),
+    );
+  });
+});
+
+describe('two people who press together', () => {
+  async function pressTogether(type) {
+    const listening = await startListening(TABATA, {
+      profile: { baseMs: 50, meanJitterMs: 0 },
+    });
+    await listening.simulation.advanceTime(25_000);
+    listening.guest.tapControl(type);
+    await listening.simulation.advanceTime(40);
+    listening.host.tapControl(type);
+    await listening.simulation.advanceTime(2000);
+    return listening;
+  }
+
+  test('go back once with Previous phase', async () => {
+    const { guest } = await pressTogether('previous');
+    expect([guest.getPhase().kind, guest.readDisplay()]).toEqual([
+      'rest',
+      expect.stringMatching(/00:0[89]/),
+    ]);
+  });
+
+  test('hear the cue of a Skip once', async () => {
+    const { guest, listSounds } = await pressTogether('skip');
+    expect(listSounds(guest).slice(-2)).toEqual(['rest@20', 'work@25']);
+  });
+
+  test('add 30 seconds with Add 15 seconds', async () => {
+    const { host } = await pressTogether('extend');
+    expect(host.snapshot.plan.totalMs).toBe(270_000);
+  });
+});
+
+test('Add 15 seconds moves the warnings and the next cue', async () => {
+  const { simulation, host, guest, listSounds } = await startListening(TABATA);
+  await simulation.advanceTime(17_800);
+  host.tapControl('extend');
+  await simulation.advanceTime(18_000);
+  expect(listSounds(guest)).toEqual([
+    'work@0',
+    'warning@17',
+    'warning@32',
+    'warning@33',
+    'warning@34',
+    'rest@35',
+  ]);
+});
+
+test('work of 2 minutes has a 10-second warning', async () => {
+  const { simulation, guest, listSounds } = await startListening(
+    createInterval({ workMs: 120_000, rounds: 1 }),
+  );
+  await simulation.advanceTime(111_000);
+  expect(listSounds(guest)).toEqual(['work@0', 'halfway@60', 'closing@110']);
+});
+
+test('a set break has its own sound', async () => {
+  const { simulation, guest, listSounds } = await startListening(
+    createInterval({ workMs: 2000, rounds: 1, sets: 2, setBreakMs: 2000 }),
+  );
+  await simulation.advanceTime(3000);
+  expect(listSounds(guest)).toEqual(['work@0', 'break@2']);
+});
+
+describe('spoken cues', () => {
+  const CIRCUIT = createInterval({
+    workMs: 3000,
+    restMs: 2000,
+    rounds: 2,
+    skipsLastRest: true,
+    exercises: ['Squats', 'Plank'],
+  });
+
+  async function listSpokenTexts(settings, skipCount = 0) {
+    const { simulation, host, guest } = await startPair(CIRCUIT);
+    guest.updateSettings(settings);
+    for (let skipIndex = 0; skipIndex < skipCount; skipIndex++) {
+      await simulation.advanceTime(300);
+      host.tapControl('skip');
+    }
+    await simulation.advanceTime(10_000);
+    return guest.platform.spokenTexts;
+  }
+
+  test('name each step, and the next one during a rest', async () => {
+    expect(await listSpokenTexts({ spokenCues: true })).toEqual([
+      'Squats',
+      'Rest. Next: Plank',
+      'Plank',
+      'Workout complete',
+    ]);
+  });
+
+  test('build no backlog of skipped steps', async () => {
+    expect(await listSpokenTexts({ spokenCues: true }, 2)).toEqual([
+      'Plank',
+      'Workout complete',
+    ]);
+  });
+
+  test.each([{}, { spokenCues: true, sound: false }])(
+    'are silent with the settings %j',
+    async settings => {
+      expect(await listSpokenTexts(settings)).toEqual([]);
+    },
+  );
 });
 
 describe('on any workout', () => {
@@ -276,8 +431,7 @@ describe('on any workout', () => {
             profile: NETWORK_PROFILES.cellular,
           });
           const guest = await simulation.createGuest(host);
-          const cueTimes = [];
-          guest.controller.cues.subscribe(({ cue }) => cueTimes.push(cue.atMs));
+
           while (guest.getStatus() !== 'finished') {
             await simulation.advanceTime(1000 + simulation.random() * 4000);
             const device = simulation.random() < 0.5 ? host : guest;
@@ -286,6 +440,7 @@ describe('on any workout', () => {
             );
           }
           await simulation.advanceTime(5000);
+          const cueTimes = guest.listNotices('cue').map(({ cue }) => cue.atMs);
           expect(cueTimes).toEqual([...new Set(cueTimes)]);
           const boundarySounds = guest.platform
             .getPlayedSounds()
@@ -309,13 +464,13 @@ describe('on any workout', () => {
           const setup = createInterval(config);
           const { simulation, host } = await startPair(setup, { seed });
           const joinSecond = Math.floor(
-            (simulation.random() * Math.min(getTotalMs(setup), 600_000)) / 1000,
+            (simulation.random() *
+              Math.min(compilePlan(setup).totalMs, 600_000)) /
+              1000,
           );
           await simulation.advanceTime(joinSecond * 1000 + 300);
           const guest = await simulation.createGuest(host);
-          expect(getPhaseAt(setup, guest.getElapsedMs())).toEqual(
-            getPhaseAt(setup, host.getElapsedMs()),
-          );
+          expect(guest.getPhase()).toEqual(host.getPhase());
         },
       ),
       OPTIONS,

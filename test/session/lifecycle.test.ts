@@ -1,5 +1,4 @@
-import { createRecordStores } from '../../src/services/storage/recordStores';
-import { createCountdown, STOPWATCH } from '../support/setups';
+import { createCountdown, STOPWATCH, TABATA } from '../support/setups';
 import { Simulation } from '../support/simulation';
 import { startPair } from './startPair';
 
@@ -7,19 +6,17 @@ const SOLO_OPTIONS = { ...STOPWATCH, title: null, guestsCanControl: false };
 
 /** Creates another device that claims `host`'s code under `host`'s deviceId, with its own key. */
 async function createConflictingHost(simulation, host) {
-  const [record] = await createRecordStores(
-    host.platform.storage.openTab(),
-  ).recoveries.loadAllRecords();
+  const [record] = await host.loadSessionRecords();
   const conflictingHost = simulation.createDevice({
-    deviceId: host.settings.deviceId,
+    deviceId: host.deviceId,
   });
-  const state = { ...record.run.state, title: 'Other host', epoch: 99 };
-  conflictingHost.controller.resumeSession({
+  await conflictingHost.app.records.sessions.saveRecord(record.id, {
     ...record,
-    run: { ...record.run, state },
-    hostKey: 'other',
-    isShared: true,
+    state: { ...record.state, title: 'Other host' },
+    roomKey: 'other',
+    shareStatus: 'shared',
   });
+  await conflictingHost.resumeSession();
   await simulation.advanceTime(100);
   return conflictingHost;
 }
@@ -28,7 +25,7 @@ describe('before sharing', () => {
   test('a solo timer opens the socket and sends nothing', async () => {
     const simulation = new Simulation();
     const host = simulation.createDevice();
-    host.controller.hostSession(SOLO_OPTIONS);
+    host.commands.hostSession(SOLO_OPTIONS);
     host.tapControl('start');
     await simulation.advanceTime(60_000);
     expect([host.snapshot.connection, host.platform.link.sentFrames]).toEqual([
@@ -40,9 +37,9 @@ describe('before sharing', () => {
   test('a code that is in use is drawn again', async () => {
     const simulation = new Simulation();
     const host = simulation.createDevice();
-    host.controller.hostSession(SOLO_OPTIONS);
+    host.commands.hostSession(SOLO_OPTIONS);
     const conflictingHost = await createConflictingHost(simulation, host);
-    host.controller.shareSession();
+    host.commands.shareSession();
     await simulation.advanceTime(1000);
     expect(host.snapshot.shareStatus).toBe('shared');
     expect(host.state.code).not.toBe(conflictingHost.state.code);
@@ -53,11 +50,11 @@ describe('joining', () => {
   test('an unknown code is reported at 8 s', async () => {
     const simulation = new Simulation();
     const guest = simulation.createDevice();
-    guest.controller.joinSession('ZZZZZZ');
-    await simulation.advanceTime(7999);
-    expect(guest.activity.joinAttempt.status).toBe('joining');
-    await simulation.advanceTime(1);
-    expect(guest.activity.joinAttempt.status).toBe('not-found');
+    guest.commands.joinSession('ZZZZZZ');
+    await simulation.advanceTime(7990);
+    expect(guest.joinStatus).toBe('joining');
+    await simulation.advanceTime(20);
+    expect(guest.joinStatus).toBe('not-found');
   });
 
   test('a silent host is reported like an unknown code', async () => {
@@ -65,8 +62,8 @@ describe('joining', () => {
     host.platform.link.shouldDropFrame = (_, direction) =>
       direction === 'uplink';
     const guest = simulation.startGuest(host);
-    await simulation.advanceTime(8000);
-    expect(guest.activity.joinAttempt.status).toBe('not-found');
+    await simulation.advanceTime(8010);
+    expect(guest.joinStatus).toBe('not-found');
   });
 
   test('a friend who opens the link while the host is away gets in when it returns', async () => {
@@ -74,8 +71,8 @@ describe('joining', () => {
     const host = await simulation.createHost(STOPWATCH);
     const guest = simulation.startGuest(host);
     await simulation.sleepDevice(host, 30_000);
-    await simulation.advanceTime(3000);
-    expect(guest.snapshot.participantCount).toBe(2);
+    await simulation.advanceTime(6000);
+    expect(guest.snapshot.room.participantCount).toBe(2);
   });
 });
 
@@ -124,7 +121,7 @@ describe('when the host is gone', () => {
   test('from 00:30, the guest reads 01:30 a minute later', async () => {
     const { simulation, host, guest } = await startPair(STOPWATCH);
     await simulation.advanceTime(30_100);
-    host.killApp();
+    await host.killApp();
     await simulation.advanceTime(60_000);
     expect([
       guest.snapshot.hostStatus,
@@ -135,7 +132,7 @@ describe('when the host is gone', () => {
   test('the guest finishes and alerts by itself', async () => {
     const { simulation, host, guest } = await startPair(createCountdown(5000));
     await simulation.advanceTime(1000);
-    host.killApp();
+    await host.killApp();
     await simulation.advanceTime(5000);
     expect([guest.getStatus(), guest.platform.vibrations]).toEqual([
       'finished',
@@ -147,18 +144,18 @@ describe('when the host is gone', () => {
     const { simulation, host, guest } = await startPair(STOPWATCH);
     host.tapControl('lap');
     await simulation.advanceTime(10_100);
-    host.killApp();
+    await host.killApp();
     await simulation.advanceTime(400_000);
     expect([
       guest.snapshot.hostStatus,
       guest.readDisplay().slice(0, 5),
       guest.state.laps.length,
-    ]).toEqual(['ended', '05:10', 1]);
+    ]).toEqual(['timed-out', '05:10', 1]);
   });
 
-  test('an ended session resumes when the host returns', async () => {
+  test('a stopped display resumes when the host returns', async () => {
     const { simulation, host, guest } = await startPair(STOPWATCH);
-    host.killApp();
+    await host.killApp();
     await simulation.advanceTime(400_000);
     await host.resumeSession();
     await simulation.advanceTime(2000);
@@ -176,14 +173,14 @@ describe('a host killed at 40 s with two laps and reopened 20 s later', () => {
     }
     beforeKill(host);
     await simulation.advanceTime(600);
-    host.killApp();
+    await host.killApp();
     await simulation.advanceTime(19_400);
     await host.resumeSession();
     await simulation.advanceTime(200);
     return [host, guest].map(device => [
       device.readDisplay().slice(0, 5),
       device.state.laps.length,
-      device.snapshot.participantCount,
+      device.snapshot.room.participantCount,
     ]);
   }
 
@@ -207,9 +204,9 @@ describe('a host killed at 40 s with two laps and reopened 20 s later', () => {
 });
 
 describe('the recovery record', () => {
-  test('is deleted by Leave', async () => {
-    const { simulation, host } = await startPair(STOPWATCH);
-    host.controller.leaveSession();
+  test('is deleted by End for everyone', async () => {
+    const { simulation, host } = await startPair(TABATA);
+    host.commands.endSession();
     await simulation.advanceTime(1000);
     expect(host.platform.storage.items.size).toBe(0);
   });
@@ -219,9 +216,9 @@ describe('the recovery record', () => {
     async isShared => {
       const simulation = new Simulation();
       const firstTab = simulation.createDevice();
-      firstTab.controller.hostSession(SOLO_OPTIONS);
+      firstTab.commands.hostSession(SOLO_OPTIONS);
       if (isShared) {
-        firstTab.controller.shareSession();
+        firstTab.commands.shareSession();
       }
       await simulation.advanceTime(1000);
       const secondTab = simulation.createDevice({
@@ -233,7 +230,7 @@ describe('the recovery record', () => {
         firstTab.snapshot.hostStatus,
         secondTab.snapshot.hostStatus,
       ]).toEqual(['replaced', 'connected']);
-      firstTab.controller.leaveSession();
+      firstTab.commands.leaveSession();
       await simulation.advanceTime(1000);
       expect(secondTab.platform.storage.items.size).toBe(1);
     },
@@ -262,8 +259,8 @@ describe('after a relay restart in which a conflicting host claims the code firs
   test('the host is told until a conflicting host leaves', async () => {
     const { simulation, host, conflictingHost } = await contestCode();
     expect(host.snapshot.shareStatus).toBe('contested');
-    conflictingHost.controller.leaveSession();
-    await simulation.advanceTime(500);
+    conflictingHost.commands.leaveSession();
+    await simulation.advanceTime(3500);
     expect(host.snapshot.shareStatus).toBe('shared');
   });
 });
@@ -283,5 +280,5 @@ test("guests join one after another while the host's timers are stopped", async 
   await simulation.advanceTime(1000);
   const secondGuest = simulation.startGuest(host);
   await simulation.advanceTime(1000);
-  expect(secondGuest.activity.snapshot).not.toBeNull();
+  expect(secondGuest.hasSnapshot).toBe(true);
 });

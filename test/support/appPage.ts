@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 
 export interface SessionForm {
@@ -60,13 +61,68 @@ export class AppPage {
       .click();
   }
 
+  async pressButtons(...names: string[]): Promise<void> {
+    for (const name of names) {
+      await this.pressButton(name);
+    }
+  }
+
+  async chooseOption(name: string): Promise<void> {
+    await this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
+  /** Clicks the same point twice, 160 ms apart, whatever is there the second time. */
+  async doubleTapButton(name: string): Promise<void> {
+    await this.getButton(name).click({ trial: true });
+    const {
+      x = 0,
+      y = 0,
+      width = 0,
+      height = 0,
+    } = (await this.getButton(name).boundingBox()) ?? {};
+    const tap = (): Promise<void> =>
+      this.page.touchscreen.tap(x + width / 2, y + height / 2);
+    await Promise.all([tap(), this.page.waitForTimeout(160).then(tap)]);
+  }
+
+  /** Unlike `page.goBack`, it does not wait for a load, which a cached page never fires. */
+  async pressBrowserBack(): Promise<void> {
+    await this.page.evaluate(() => {
+      setTimeout(() => window.history.back());
+    });
+  }
+
+  getTimerBar(): Locator {
+    return this.page.getByRole('button', { name: /^Return to timer/ });
+  }
+
+  async openSecondTab(path: string): Promise<AppPage> {
+    const tab = new AppPage(await this.page.context().newPage(), this.origin);
+    await tab.openPath(path);
+    return tab;
+  }
+
+  getPath(): string {
+    return new URL(this.page.url()).pathname;
+  }
+
+  async exportCsv(): Promise<{ name: string; content: string }> {
+    const pendingDownload = this.page.waitForEvent('download');
+    await this.pressButtons('Export', 'Export CSV', 'Close');
+    const download = await pendingDownload;
+    return {
+      name: download.suggestedFilename(),
+      content: await readFile(await download.path(), 'utf8'),
+    };
+  }
+
   /** Starts from Home. */
   async fillSetup(
     mode: string,
     { fields = {}, guestsCanControl, saveAsPreset }: SessionForm = {},
   ): Promise<void> {
     await this.pressButton('New session');
-    await this.page.getByRole('radio', { name: mode }).click();
+    await this.chooseOption(mode);
     for (const [name, text] of Object.entries(fields)) {
       if (!(await this.getField(name).isVisible())) {
         await this.pressButton('More options');

@@ -15,4 +15,7 @@ export const intervalConfigArbitrary = fc.record({
   cooldownMs: optionalDurationMs,
   sets: fc.integer({ min: 1, max: 5 }),
   setBreakMs: optionalDurationMs,
+  readyMs: optionalDurationMs,
+  skipsLastRest: fc.boolean(),
+  exercises: fc.subarray(['Squats', 'Plank', 'Lunges']),
 });

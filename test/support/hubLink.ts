@@ -12,7 +12,7 @@ import type {
 } from '../../src/types/realtime';
 import {
   createDelayLine,
-  drawDelayMs,
+  type DelayLine,
   type Direction,
   type NetworkProfile,
 } from './networkProfiles';
@@ -30,7 +30,7 @@ class HubConnection implements Connection {
   readonly address = 'hub';
   member: Member | null = null;
   private readonly relay: Relay;
-  private readonly delayLines: Record<Direction, (deliver: () => void) => void>;
+  private readonly delayLines: Record<Direction, DelayLine>;
   private isOpen = true;
 
   constructor(
@@ -38,15 +38,10 @@ class HubConnection implements Connection {
     private readonly link: HubLink,
     private handlers: SocketHandlers | null,
   ) {
-    const { relay, timeline, random } = environment;
-    this.relay = relay;
+    this.relay = environment.relay;
     this.delayLines = {
-      uplink: createDelayLine(timeline, () =>
-        drawDelayMs(link.profile, 'uplink', random),
-      ),
-      downlink: createDelayLine(timeline, () =>
-        drawDelayMs(link.profile, 'downlink', random),
-      ),
+      uplink: createDelayLine(environment, 'uplink', () => link.profile),
+      downlink: createDelayLine(environment, 'downlink', () => link.profile),
     };
   }
 
@@ -102,7 +97,7 @@ class HubConnection implements Connection {
     deliver: () => void,
   ): void {
     if (!this.link.shouldDropFrame(frame, direction)) {
-      this.delayLines[direction](() => this.isOpen && deliver());
+      this.delayLines[direction](() => this.isOpen && deliver(), frame.length);
     }
   }
 

@@ -9,6 +9,9 @@ export interface NetworkProfile {
   lognormalSigma?: number;
   spike?: { probability: number; minMs: number; maxMs: number };
   extraUplinkMs?: number;
+  /** Unlimited unless set. Frames then queue by their size. */
+  uplinkKbitPerSecond?: number;
+  downlinkKbitPerSecond?: number;
 }
 
 const wifi = {
@@ -43,7 +46,7 @@ function drawJitter(
   return Math.exp(lognormalSigma * normal - lognormalSigma ** 2 / 2);
 }
 
-export function drawDelayMs(
+function drawDelayMs(
   profile: NetworkProfile,
   direction: Direction,
   random: Random,
@@ -67,16 +70,26 @@ export function drawDelayMs(
   );
 }
 
-/** Returns a function that delays each delivery but keeps their order, as TCP does. */
+export type DelayLine = (deliver: () => void, byteCount?: number) => void;
+
+/** One direction of a link. It delays each delivery but keeps their order, as TCP does. */
 export function createDelayLine(
-  timeline: Timeline,
-  getDelayMs: () => number,
-): (deliver: () => void) => void {
+  { timeline, random }: { timeline: Timeline; random: Random },
+  direction: Direction,
+  getProfile: () => NetworkProfile,
+): DelayLine {
   const queue: (() => void)[] = [];
+  let lastSentMs = 0;
   let lastDueMs = 0;
-  return deliver => {
+  return (deliver, byteCount = 0) => {
+    const profile = getProfile();
     const nowMs = timeline.getNowMs();
-    lastDueMs = Math.max(lastDueMs, nowMs + getDelayMs());
+    const bitsPerMs = profile[`${direction}KbitPerSecond`] ?? Infinity;
+    lastSentMs = Math.max(lastSentMs, nowMs) + (8 * byteCount) / bitsPerMs;
+    lastDueMs = Math.max(
+      lastDueMs,
+      lastSentMs + drawDelayMs(profile, direction, random),
+    );
     queue.push(deliver);
     timeline.setTimer(() => queue.shift()?.(), lastDueMs - nowMs);
   };

@@ -7,18 +7,27 @@ import type {
   RelayMessageOf,
 } from '../../protocol/relayMessages';
 import type { SessionState } from '../../protocol/sessionState';
+import { createSharedState } from '../../src/session/sharedState';
+import { encodeState } from '../../src/session/stateCodec';
 import { createRun } from '../../src/timer/run';
 import { TABATA } from './setups';
 
 const RECEIVE_TIMEOUT_MS = 20_000;
 
 export function createSampleState(code: string): SessionState {
-  return createRun(
-    { ...TABATA, title: 'Morning circuit', guestsCanControl: false },
-    code,
-    randomUUID(),
-    Date.now(),
-  ).state;
+  const options = {
+    ...TABATA,
+    title: 'Morning circuit',
+    guestsCanControl: false,
+  };
+  return encodeState(
+    createSharedState(
+      options,
+      createRun('sample', options, Date.now()),
+      code,
+      randomUUID(),
+    ),
+  );
 }
 
 /** A real socket that speaks the wire protocol directly, without the app's session layer. */

@@ -1,5 +1,7 @@
-import type { ModeConfig, TimerSetup } from '../../protocol/sessionState';
+import type { ModeConfig, TimerSetup } from '../../protocol/timerSetup';
 import { DEFAULT_CONFIGS } from '../../src/constants/defaults';
+import { listPhases, type Phase } from '../../src/timer/phases';
+import { compilePlan } from '../../src/timer/plan';
 
 export const STOPWATCH: TimerSetup = { mode: 'stopwatch', config: {} };
 export const POMODORO: TimerSetup = {
@@ -18,4 +20,8 @@ export function createInterval(config: ModeConfig): TimerSetup {
 
 export function createCountdown(durationMs: number): TimerSetup {
   return { mode: 'countdown', config: { durationMs } };
+}
+
+export function listWorkoutPhases(config: ModeConfig): Phase[] {
+  return listPhases(compilePlan(createInterval(config)), 0, Infinity);
 }

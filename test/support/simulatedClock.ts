@@ -16,30 +16,41 @@ export interface ClockParameters {
 const WANDER_RATE = 10e-6;
 const WANDER_RADIANS_PER_MS = (2 * Math.PI) / (10 * 60 * 1000);
 
-/** One device's skewed clocks and timers. The monotonic clock and the timers stop in sleep. */
+/** One device's skewed clocks and timers. The timers stop in sleep, and so may the monotonic clock. */
 export class SimulatedClock implements Scheduler {
-  readonly timeSource: TimeSource = {
-    readMonotonicMs: () => {
-      const monotonicMs =
-        this.convertToLocalMs(this.sleepStartMs ?? this.timeline.getNowMs()) -
-        this.sleptMs;
-      return this.clockParameters.isCoarse
-        ? Math.floor(monotonicMs + (this.clockParameters.wallOriginMs % 1))
-        : monotonicMs;
-    },
-    readWallMs: () => Math.floor(this.getExactWallMs()),
-    countsSleep: false,
-    hasMonotonicInputTimestamps: true,
-  };
+  readonly timeSource: TimeSource;
   private wallStepMs = 0;
   private sleptMs = 0;
   private sleepStartMs: number | null = null;
+  private areTimersSuspended = false;
   private readonly overdueCallbacks = new Set<() => void>();
 
   constructor(
     private readonly timeline: Timeline,
-    private readonly clockParameters: ClockParameters,
-  ) {}
+    readonly clockParameters: ClockParameters,
+    countsSleep: boolean = false,
+  ) {
+    this.timeSource = {
+      readMonotonicMs: () => {
+        const monotonicMs = countsSleep
+          ? this.convertToLocalMs(timeline.getNowMs())
+          : this.readUptimeMs();
+        return clockParameters.isCoarse
+          ? Math.floor(monotonicMs + (clockParameters.wallOriginMs % 1))
+          : monotonicMs;
+      },
+      readWallMs: () => Math.floor(this.getExactWallMs()),
+      countsSleep,
+    };
+  }
+
+  /** The time spent awake, with which touches are stamped. */
+  readUptimeMs(): number {
+    return (
+      this.convertToLocalMs(this.sleepStartMs ?? this.timeline.getNowMs()) -
+      this.sleptMs
+    );
+  }
 
   getExactWallMs(): number {
     return (
@@ -52,7 +63,7 @@ export class SimulatedClock implements Scheduler {
   setTimer(callback: () => void, delayMs: number): Cancel {
     const cancelTimer = this.timeline.setTimer(
       () =>
-        this.sleepStartMs === null
+        this.sleepStartMs === null && !this.areTimersSuspended
           ? callback()
           : this.overdueCallbacks.add(callback),
       delayMs,
@@ -71,13 +82,25 @@ export class SimulatedClock implements Scheduler {
     this.sleepStartMs = this.timeline.getNowMs();
   }
 
-  /** The overdue timers fire together, just after waking. */
+  suspendTimers(areSuspended: boolean): void {
+    this.areTimersSuspended = areSuspended;
+    this.runOverdueTimers();
+  }
+
   wake(): void {
     const nowMs = this.timeline.getNowMs();
     this.sleptMs +=
       this.convertToLocalMs(nowMs) -
       this.convertToLocalMs(this.sleepStartMs ?? nowMs);
     this.sleepStartMs = null;
+    this.runOverdueTimers();
+  }
+
+  /** They fire together, as soon as timers run again. */
+  private runOverdueTimers(): void {
+    if (this.sleepStartMs !== null || this.areTimersSuspended) {
+      return;
+    }
     for (const callback of this.overdueCallbacks) {
       this.timeline.setTimer(
         () => this.overdueCallbacks.delete(callback) && callback(),

@@ -1,10 +1,20 @@
-import type { SessionServices } from '../../src/services/session/sessionController';
-import type { CueKind } from '../../src/timer/cues';
 import { Emitter } from '../../src/primitives/emitter';
+import { createInputTimestampConverter } from '../../src/services/clock/inputClock';
+import type { CueKind } from '../../src/timer/cues';
+import type {
+  Services,
+  VibrationKind,
+  Visibility,
+} from '../../src/types/services';
 import type { Hub } from './hub';
 import type { HubLink } from './hubLink';
 import { MemoryStorage } from './memoryStorage';
 import type { NetworkProfile } from './networkProfiles';
+import {
+  DEFAULT_PLATFORM,
+  PLATFORM_PROFILES,
+  type PlatformProfile,
+} from './platformProfiles';
 import { SimulatedClock, type ClockParameters } from './simulatedClock';
 
 export interface RecordedSound {
@@ -17,38 +27,62 @@ export interface RecordedSound {
 export class SimulatedPlatform {
   readonly clock: SimulatedClock;
   readonly link: HubLink;
-  readonly services: SessionServices;
-  readonly vibrations: CueKind[] = [];
+  readonly services: Omit<
+    Services,
+    'storage' | 'identity' | 'wakeLock' | 'sharing'
+  >;
+  readonly vibrations: VibrationKind[] = [];
+  readonly spokenTexts: string[] = [];
   /** A sound this close to its time can no longer be cancelled. */
   outputLatencyMs = 0;
   private readonly sounds = new Set<RecordedSound>();
   private readonly visibilityChanges = new Emitter<boolean>();
   private isForeground = true;
+  private isLosingSilently = false;
 
   constructor(
     private readonly hub: Hub,
     profile: NetworkProfile,
     clockParameters: ClockParameters,
     readonly storage: MemoryStorage = new MemoryStorage(),
+    readonly traits: PlatformProfile = PLATFORM_PROFILES[DEFAULT_PLATFORM],
   ) {
     const { timeline, random } = hub;
-    this.clock = new SimulatedClock(timeline, clockParameters);
+    this.clock = new SimulatedClock(
+      timeline,
+      clockParameters,
+      traits.countsSleep,
+    );
     this.link = hub.createLink(profile);
+    const visibility: Visibility = {
+      isForeground: () => this.isForeground,
+      onChange: listener => this.visibilityChanges.subscribe(listener),
+      supportsBackgroundAlerts: traits.supportsBackgroundAlerts,
+    };
     this.services = {
+      convertInputTimestamp: traits.countsSleep
+        ? createInputTimestampConverter(this.clock.timeSource, visibility)
+        : inputTimestampMs => inputTimestampMs,
       timeSource: this.clock.timeSource,
       scheduler: this.clock,
-      openSocket: this.link.openSocket,
+      openSocket: (code, handlers) =>
+        this.link.openSocket(code, {
+          ...handlers,
+          onClose: () => this.isLosingSilently || handlers.onClose(),
+        }),
       serverOrigin: 'https://sametick.test',
       random: {
         getBytes: byteCount =>
           Uint8Array.from({ length: byteCount }, () => random() * 256),
       },
-      visibility: {
-        isForeground: () => this.isForeground,
-        onChange: listener => this.visibilityChanges.subscribe(listener),
-        supportsBackgroundAlerts: true,
+      visibility,
+      haptics: { playPattern: kind => this.vibrations.push(kind) },
+      speech: {
+        prepareVoice: () => () => {},
+        speakText: text => this.spokenTexts.push(text),
+        stopSpeaking() {},
       },
-      haptics: { playCue: kind => this.vibrations.push(kind) },
+      setColorScheme() {},
       sound: {
         scheduleCue: (kind, delayMs) => {
           const sound = { kind, trueMs: timeline.getNowMs() + delayMs };
@@ -67,8 +101,18 @@ export class SimulatedPlatform {
     );
   }
 
+  /** Takes the link offline as a sleep does. */
+  loseSockets(): void {
+    this.isLosingSilently = !this.traits.reportsDeadSockets;
+    this.link.goOffline();
+    this.isLosingSilently = false;
+  }
+
   setForeground(isForeground: boolean): void {
     this.isForeground = isForeground;
+    this.clock.suspendTimers(
+      !isForeground && !this.traits.runsTimersInBackground,
+    );
     this.visibilityChanges.emit(isForeground);
   }
 }

@@ -1,5 +1,4 @@
-import type { TimerSetup } from '../../protocol/sessionState';
-import type { SessionOptions } from '../../src/timer/run';
+import type { SessionOptions, TimerSetup } from '../../protocol/timerSetup';
 import { Hub } from './hub';
 import type { MemoryStorage } from './memoryStorage';
 import { NETWORK_PROFILES, type NetworkProfile } from './networkProfiles';
@@ -75,18 +74,26 @@ export class Simulation {
     );
   }
 
+  /** Opens another tab of `device`, with the same storage and wall clock. */
+  createTab(device: SimulatedDevice): SimulatedDevice {
+    const { storage, clock } = device.platform;
+    return device.openTab(
+      this.createPlatform({ storage, clockParameters: clock.clockParameters }),
+    );
+  }
+
   /** Creates a device that hosts and shares a session, which guests can control by default. */
   async createHost(
     setup: TimerSetup & Partial<SessionOptions>,
     options?: DeviceOptions,
   ): Promise<SimulatedDevice> {
     const host = this.createDevice(options);
-    host.controller.hostSession({
+    host.commands.hostSession({
       title: null,
       guestsCanControl: true,
       ...setup,
     });
-    host.controller.shareSession();
+    host.commands.shareSession();
     await this.advanceUntil(() => host.snapshot.shareStatus === 'shared');
     return host;
   }
@@ -94,7 +101,7 @@ export class Simulation {
   /** Creates a device that has begun to join `host`. */
   startGuest(host: SimulatedDevice, options?: DeviceOptions): SimulatedDevice {
     const guest = this.createDevice(options);
-    guest.controller.joinSession(host.state.code);
+    void guest.commands.joinSession(host.state.code);
     return guest;
   }
 
@@ -104,7 +111,7 @@ export class Simulation {
     options?: DeviceOptions,
   ): Promise<SimulatedDevice> {
     const guest = this.startGuest(host, options);
-    await this.advanceUntil(() => guest.activity.snapshot !== null);
+    await this.advanceUntil(() => guest.hasSnapshot);
     return guest;
   }
 
@@ -115,9 +122,7 @@ export class Simulation {
     const guests = Array.from({ length: guestCount }, () =>
       this.startGuest(host),
     );
-    await this.advanceUntil(() =>
-      guests.every(guest => guest.activity.snapshot !== null),
-    );
+    await this.advanceUntil(() => guests.every(guest => guest.hasSnapshot));
     return guests;
   }
 
@@ -137,12 +142,12 @@ export class Simulation {
     }
   }
 
-  /** The device loses its socket, as a sleeping device does. Returns before any of its timers fire. */
+  /** The device loses its socket, on a phone without being told. Returns before any of its timers fire. */
   async sleepDevice(
     { platform }: SimulatedDevice,
     durationMs: number,
   ): Promise<void> {
-    platform.link.goOffline();
+    platform.loseSockets();
     platform.clock.sleep();
     await this.advanceTime(durationMs);
     platform.clock.wake();

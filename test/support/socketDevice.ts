@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { WebSocket, type ClientOptions } from 'ws';
-import type { TimerSetup } from '../../protocol/sessionState';
+import type { TimerSetup } from '../../protocol/timerSetup';
 import { Hub } from './hub';
 import { NETWORK_PROFILES } from './networkProfiles';
 import { waitUntil } from './processes';
@@ -22,21 +22,21 @@ export class SocketDeviceGroup {
     guestsCanControl: boolean = true,
   ): Promise<SimulatedDevice> {
     const host = this.createDevice();
-    host.controller.hostSession({ ...setup, title: null, guestsCanControl });
-    host.controller.shareSession();
+    host.commands.hostSession({ ...setup, title: null, guestsCanControl });
+    host.commands.shareSession();
     await waitUntil(() => host.snapshot.shareStatus === 'shared');
     return host;
   }
 
   async createGuest(code: string): Promise<SimulatedDevice> {
     const guest = this.createDevice();
-    guest.controller.joinSession(code);
-    await waitUntil(() => guest.activity.snapshot);
+    guest.commands.joinSession(code);
+    await waitUntil(() => guest.hasSnapshot);
     return guest;
   }
 
   closeDevices(): void {
-    this.devices.forEach(device => device.controller.closeSession());
+    this.devices.forEach(device => device.closeApp());
   }
 
   private createDevice(): SimulatedDevice {

@@ -1,8 +1,10 @@
-import type { Services, TextFile } from '../../src/types/services';
 import { generateHexId } from '../../src/primitives/random';
+import type { Services, TextFile } from '../../src/types/services';
+import type { StorageTab } from './memoryStorage';
 import { SimulatedPlatform } from './simulatedPlatform';
 
 export interface StandInServices extends Services {
+  storage: StorageTab;
   /** What the app asked of the platform. */
   requests: {
     copiedTexts: string[];

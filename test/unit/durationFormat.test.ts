@@ -1,4 +1,5 @@
 import { formatElapsed, formatRemaining } from '../../src/timer/durationFormat';
+import { compilePlan } from '../../src/timer/plan';
 import { formatMainTime } from '../../src/timer/readout';
 import { createCountdown } from '../support/setups';
 
@@ -30,5 +31,7 @@ test.each([
   [9999, '00:01'],
   [10_000, '00:00'],
 ])('a 10 s countdown at %d ms reads %s', (elapsedMs, expected) => {
-  expect(formatMainTime(createCountdown(10_000), elapsedMs)).toBe(expected);
+  expect(formatMainTime(compilePlan(createCountdown(10_000)), elapsedMs)).toBe(
+    expected,
+  );
 });

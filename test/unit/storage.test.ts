@@ -1,43 +1,70 @@
-import { createRuntime } from '../../src/redux/runtime';
-import { presetActions } from '../../src/redux/slices/presetsSlice';
+import { DEFAULT_PREFERENCES } from '../../src/constants/defaults';
+import { restoreStoredState } from '../../src/redux/persistence';
+import {
+  presetActions,
+  presetSelectors,
+} from '../../src/redux/slices/presetsSlice';
 import { settingsActions } from '../../src/redux/slices/settingsSlice';
+import { createAppStore } from '../../src/redux/store';
 import { createRecordStores } from '../../src/services/storage/recordStores';
 import versionOneItems from '../fixtures/storage-v1.json';
-import { MemoryStorage } from '../support/memoryStorage';
-import { TABATA } from '../support/setups';
+import { createStorage, MemoryStorage } from '../support/memoryStorage';
+import { listWorkoutPhases, TABATA } from '../support/setups';
 import { Simulation } from '../support/simulation';
 import { createStandInServices } from '../support/standInServices';
 
 const SETTINGS_KEY = 'sametick/settings/device';
 
+const PRESET_KEY = 'sametick/preset/0a1b2c3d4e5f6071';
+
 function createPreset(id) {
   return { ...TABATA, id, name: id, guestsCanControl: false, lastUsedAt: 1 };
 }
 
-function launchApp(storage) {
-  return createRuntime(
-    createStandInServices(new Simulation().createPlatform({ storage })),
+async function launchApp(storage) {
+  const services = createStandInServices(
+    new Simulation().createPlatform({ storage }),
   );
+  const store = createAppStore({
+    services,
+    records: createRecordStores(services),
+  });
+  await store.dispatch(restoreStoredState());
+  return { store };
 }
 
 function flushPromises() {
   return new Promise(setImmediate);
 }
 
-test.each([
-  ['settings', 'settings'],
-  ['presets', 'preset'],
-  ['recoveries', 'recovery'],
-  ['pendingLaps', 'pending-lap'],
-])('format version 1 of %s opens whole', async (storeName, collectionName) => {
-  const [key, envelope] = Object.entries(versionOneItems).find(([itemKey]) =>
-    itemKey.includes(`/${collectionName}/`),
-  );
-  const storage = new MemoryStorage();
-  storage.items.set(key, JSON.stringify(envelope));
-  expect(
-    await createRecordStores(storage.openTab())[storeName].loadAllRecords(),
-  ).toEqual([envelope.data]);
+describe('format version 1', () => {
+  test('settings open whole and gain a secret', async () => {
+    const { store } = await launchApp(createStorage(versionOneItems));
+    expect(store.getState().settings).toEqual({
+      ...DEFAULT_PREFERENCES,
+      ...versionOneItems[SETTINGS_KEY].data,
+      deviceSecret: expect.stringMatching(/^[0-9a-f]{32}$/),
+    });
+  });
+
+  test('a preset opens whole', async () => {
+    const { store } = await launchApp(createStorage(versionOneItems));
+    expect(presetSelectors.selectAll(store.getState())).toEqual([
+      versionOneItems[PRESET_KEY].data,
+    ]);
+  });
+
+  test('a preset runs with the same phases', () => {
+    const phases = listWorkoutPhases(versionOneItems[PRESET_KEY].data.config);
+    expect(
+      phases
+        .map(({ name, kind, endMs }) => `${name ?? kind} ${endMs / 1000}`)
+        .join(),
+    ).toBe(
+      'warmup 60,Squats 100,rest 120,Plank 160,rest 180,Squats 220,setBreak 265,' +
+        'Squats 305,rest 325,Plank 365,rest 385,Squats 425,rest 445,cooldown 505',
+    );
+  });
 });
 
 test('the identity from the first launch is kept', async () => {
@@ -56,9 +83,9 @@ test.each(['{broken', '{"formatVersion":2,"data":{}}'])(
     store.dispatch(settingsActions.updateSettings({ sound: false }));
     await flushPromises();
     expect([
-      store.getState().storage.unreadableKeys,
+      store.getState().storage.unreadableCount,
       storage.items.get(SETTINGS_KEY),
-    ]).toEqual([[SETTINGS_KEY], text]);
+    ]).toEqual([1, text]);
   },
 );
 
@@ -81,7 +108,7 @@ test('a failed save is reported, and the preset stays in the list', async () => 
   store.dispatch(presetActions.savePreset(createPreset('kept')));
   await flushPromises();
   expect(store.getState()).toMatchObject({
-    storage: { hasFailed: true },
+    storage: { hasUnsavedRecords: true },
     presets: { ids: ['kept'] },
   });
 });

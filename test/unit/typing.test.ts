@@ -90,6 +90,13 @@ describe('a code', () => {
     'https://timer.example.com/join/abc234',
     'timer.example.com/join/ABC234/?utm_source=chat#top',
     'sametick://join/ABC234',
+    'ABC234)',
+    'ABC234!',
+    'Code: ABC234',
+    'Hi! The code is abc 234, see you at 6',
+    'https://timer.example.com/session/ABC234',
+    'https://scanner.example/?url=https%3A%2F%2Ftimer.example.com%2Fjoin%2FABC234&data=05',
+    'https://scanner.example/v2/url?u=https-3A__timer.example.com_join_ABC234&d=Dw',
     'Join my timer (https://other.example/join/ABC234). See you there!',
   ])('%j is ABC234', text => {
     expect(parseCodeInput(text)).toEqual({ value: 'ABC234' });

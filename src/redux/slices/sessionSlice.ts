@@ -1,14 +1,29 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { SessionActivity } from '../../services/session/sessionController';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { reduceSession } from '../../session/reducer/reduceSession';
+import type { SessionEvent } from '../../session/reducer/sessionEvent';
+import type { Session } from '../../session/session';
+import type { ClockReading } from '../../timer/clock/deviceClock';
 
-const initialState: SessionActivity = { snapshot: null, joinAttempt: null };
+export const sessionActions = {
+  /** Replaces the app's one session. Null closes it. */
+  setSession: createAction<Session | null>('session/setSession'),
+  applyEvent: createAction<{ event: SessionEvent; reading: ClockReading }>(
+    'session/applyEvent',
+  ),
+};
 
-export const sessionSlice = createSlice({
-  name: 'session',
-  initialState,
-  reducers: {
-    setActivity: (_, action: PayloadAction<SessionActivity>) => action.payload,
+/** Written without `createSlice`, whose Immer drafts would wrap up to 999 laps on every event. */
+export const sessionSlice = {
+  reducerPath: 'session' as const,
+  reducer(
+    session: Session | null = null,
+    action: UnknownAction,
+  ): Session | null {
+    if (sessionActions.setSession.match(action)) {
+      return action.payload;
+    }
+    return session && sessionActions.applyEvent.match(action)
+      ? reduceSession(session, action.payload.event, action.payload.reading)
+      : session;
   },
-});
-
-export const sessionActions = sessionSlice.actions;
+};

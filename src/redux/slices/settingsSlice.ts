@@ -5,6 +5,7 @@ import type { Settings } from '../../types/records';
 const initialState: Settings = {
   ...DEFAULT_PREFERENCES,
   deviceId: '',
+  deviceSecret: '',
   defaultName: '',
 };
 
@@ -22,3 +23,7 @@ export const settingsSlice = createSlice({
 });
 
 export const settingsActions = settingsSlice.actions;
+
+export function getDisplayName({ displayName, defaultName }: Settings): string {
+  return displayName || defaultName;
+}

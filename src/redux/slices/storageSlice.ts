@@ -1,25 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { StorageProblem } from '../../services/storage/recordStore';
+import type { StorageHealth } from '../../services/storage/recordStores';
 
-export interface StorageHealth {
-  unreadableKeys: string[];
-  hasFailed: boolean;
-}
-
-const initialState: StorageHealth = { unreadableKeys: [], hasFailed: false };
+const initialState: StorageHealth = {
+  unreadableCount: 0,
+  hasUnsavedRecords: false,
+};
 
 export const storageSlice = createSlice({
   name: 'storage',
   initialState,
   reducers: {
-    reportProblem(state, { payload: problem }: PayloadAction<StorageProblem>) {
-      if (problem.kind === 'failed') {
-        state.hasFailed = true;
-      } else if (!state.unreadableKeys.includes(problem.key)) {
-        state.unreadableKeys.push(problem.key);
-      }
+    setHealth(state, { payload }: PayloadAction<StorageHealth>) {
+      Object.assign(state, payload);
     },
-    clearProblems: () => initialState,
   },
 });
 

@@ -15,5 +15,4 @@ export const useStyles = defineStyles(palette => ({
   content: { marginTop: -52, gap: 24, paddingBottom: 28 },
   actions: { flexDirection: 'row', borderRadius: RADII.panel },
   divider: { width: 1, marginVertical: 20, backgroundColor: palette.line },
-  section: { gap: 12 },
 }));

@@ -9,10 +9,11 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { PresetCard } from '../../components/PresetCard';
 import { Typography } from '../../components/Typography';
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { presetSelectors } from '../../redux/slices/presetsSlice';
+import { usePresets } from '../../hooks/usePresets';
 import { ActionTile } from './components/ActionTile';
-import { RecoveryList } from './components/RecoveryList';
+import { HomeSection } from './components/HomeSection';
+import { OpenSessionList } from './components/OpenSessionList';
+import { RecentResults } from './components/RecentResults';
 import { StorageNotice } from './components/StorageNotice';
 import { useStyles } from './HomeScreen.styles';
 
@@ -22,10 +23,7 @@ export function HomeScreen(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const recentPresets = useAppSelector(presetSelectors.selectAll).slice(
-    0,
-    RECENT_PRESET_COUNT,
-  );
+  const recentPresets = usePresets().presets.slice(0, RECENT_PRESET_COUNT);
 
   return (
     <View style={styles.screen}>
@@ -49,7 +47,6 @@ export function HomeScreen(): ReactNode {
           <Card style={styles.actions}>
             <ActionTile
               label="New session"
-
               icon={PlusIcon}
               tint="accent"
               onPress={() => navigation.navigate('Setup')}
@@ -57,18 +54,14 @@ export function HomeScreen(): ReactNode {
             <View style={styles.divider} />
             <ActionTile
               label="Join"
-
               icon={LogInIcon}
               tint="success"
               onPress={() => navigation.navigate('Tabs', { screen: 'Join' })}
             />
           </Card>
           <StorageNotice />
-          <RecoveryList />
-          <View style={styles.section}>
-            <Typography variant="heading" role="heading" aria-level={2}>
-              Recent presets
-            </Typography>
+          <OpenSessionList />
+          <HomeSection title="Recent presets">
             {recentPresets.map(preset => (
               <PresetCard
                 key={preset.id}
@@ -87,7 +80,8 @@ export function HomeScreen(): ReactNode {
                 />
               </Card>
             )}
-          </View>
+          </HomeSection>
+          <RecentResults />
         </SafeAreaView>
       </ScrollView>
     </View>

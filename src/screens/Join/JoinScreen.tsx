@@ -10,9 +10,15 @@ import { useJoinForm } from './useJoinForm';
 
 export function JoinScreen(): ReactNode {
   const styles = useStyles();
-  const { input, inputError, joinAttempt, changeInput, submitInput } =
-    useJoinForm();
-  const hasFailed = joinAttempt !== null && joinAttempt.status !== 'joining';
+  const {
+    input,
+    inputError,
+    joinStatus,
+    changeInput,
+    submitInput,
+    resumeStoredCopy,
+  } = useJoinForm();
+  const hasFailed = joinStatus !== null && joinStatus !== 'joining';
 
   return (
     <Page title="Join a session">
@@ -20,7 +26,7 @@ export function JoinScreen(): ReactNode {
         <TextField
           label="Session code"
           hint="Type the 6 characters from the host, or paste their link."
-          placeholder="ABC234"
+          placeholder="Code or link"
           value={input}
           error={inputError}
           onChangeText={changeInput}
@@ -32,16 +38,23 @@ export function JoinScreen(): ReactNode {
           enterKeyHint="go"
           style={[
             styles.input,
-            input.length <= 2 * CODE_LENGTH && styles.codeText,
+            input !== '' && input.length <= 2 * CODE_LENGTH && styles.codeText,
           ]}
         />
-        {joinAttempt && <JoinProgress status={joinAttempt.status} />}
+        {joinStatus && <JoinProgress status={joinStatus} />}
         <PillButton
-          isLarge
+          size="large"
           label={hasFailed ? 'Retry' : 'Join'}
-          disabled={joinAttempt?.status === 'joining'}
+          disabled={joinStatus === 'joining'}
           onPress={submitInput}
         />
+        {resumeStoredCopy && (
+          <PillButton
+            label="Resume without the host"
+            variant="tinted"
+            onPress={resumeStoredCopy}
+          />
+        )}
       </Card>
     </Page>
   );

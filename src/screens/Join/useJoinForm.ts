@@ -1,80 +1,106 @@
 import {
-  useFocusEffect,
+  useIsFocused,
+  useNavigation,
   useRoute,
+  type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { useAppSelector } from '../../hooks/useAppSelector';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import type { Role } from '../../../protocol/clientMessages';
+import { useSessionSwitch } from '../../components/dialogs/useSessionSwitch';
 import { useOpenSession } from '../../hooks/useOpenSession';
-import { useRuntime } from '../../hooks/useRuntime';
-import type { TabRoutes } from '../../types/routes';
-import type { JoinAttempt } from '../../types/session';
+import {
+  useJoinProgress,
+  useSessionCommands,
+  useSessionSnapshot,
+} from '../../hooks/useSession';
+import { useStoredSessions } from '../../hooks/useStoredSessions';
 import { parseCodeInput } from '../../input/codeInput';
+import type { TabRoutes } from '../../navigation/routes';
+import type { JoinStatus } from '../../session/snapshot';
 
 interface JoinForm {
   input: string;
   inputError: string | undefined;
-  joinAttempt: JoinAttempt | null;
+  joinStatus: JoinStatus | null;
   changeInput: (input: string) => void;
   submitInput: () => void;
+  /** Opens what this device kept of the session, without waiting for the host. */
+  resumeStoredCopy?: () => void;
 }
 
 /** Joins on submit or from a link, and opens the session when its first snapshot arrives. */
 export function useJoinForm(): JoinForm {
-  const { controller, store } = useRuntime();
+  const navigation = useNavigation<NavigationProp<TabRoutes, 'Join'>>();
   const { params } = useRoute<RouteProp<TabRoutes, 'Join'>>();
+  const { joinSession, cancelJoin } = useSessionCommands();
+  const { joinStatus, isHostAbsent } = useJoinProgress();
+  const snapshot = useSessionSnapshot();
+  const storedSessions = useStoredSessions();
   const openSession = useOpenSession();
-  const joinAttempt = useAppSelector(({ session }) => session.joinAttempt);
-  const joinedId = useAppSelector(({ session: { snapshot } }) =>
-    snapshot?.role === 'guest' ? snapshot.id : null,
-  );
+  const switchSession = useSessionSwitch();
+  const isFocused = useIsFocused();
   const [input, setInput] = useState(params?.code ?? '');
   const [inputError, setInputError] = useState<string>();
+  const [requestedCode, setRequestedCode] = useState<string>();
+  const activeCode =
+    snapshot?.access === 'inactive' ? undefined : snapshot?.state.code;
 
-  const startJoin = useCallback(
-    (text: string) => {
-      const { value: code, error } = parseCodeInput(text);
-      setInput(code ?? text);
-      setInputError(error);
-      if (code) {
-        controller.joinSession(code);
-      }
-    },
-    [controller],
-  );
-
-  const cancelJoin = useCallback(() => {
-    if (store.getState().session.joinAttempt) {
-      controller.closeSession();
+  function startJoin(text: string): void {
+    const { value: code, error } = parseCodeInput(text);
+    setInput(code ?? text);
+    setInputError(error);
+    setRequestedCode(code);
+    if (code && code !== activeCode) {
+      switchSession('Join', () => joinSession(code));
     }
-  }, [controller, store]);
+  }
 
-  useFocusEffect(
-    useCallback(() => {
-      if (params?.code) {
-        startJoin(params.code);
-      }
-      return cancelJoin;
-    }, [cancelJoin, params, startJoin]),
-  );
+  const stopJoin = useCallback(() => {
+    cancelJoin();
+    setRequestedCode(undefined);
+  }, [cancelJoin]);
+  useEffect(() => (isFocused ? stopJoin : undefined), [isFocused, stopJoin]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (joinedId) {
-        openSession(joinedId);
-      }
-    }, [joinedId, openSession]),
-  );
+  // A link acts once. It leaves the address, so that going back to this screen does not join again.
+  const followLink = useEffectEvent((code: string) => {
+    navigation.setParams({ code: undefined });
+    startJoin(code);
+  });
+  useEffect(() => {
+    if (isFocused && params?.code) {
+      followLink(params.code);
+    }
+  }, [isFocused, params]);
 
+  const findStoredId = (role: Role): string | undefined =>
+    storedSessions.find(
+      record => record.role === role && record.state.code === requestedCode,
+    )?.id;
+  const joinedId =
+    requestedCode && requestedCode === activeCode ? snapshot?.id : undefined;
+  // If the absent host is this device, its own link resumes the session.
+  const sessionId =
+    joinedId ?? (isHostAbsent ? findStoredId('host') : undefined);
+  useEffect(() => {
+    if (sessionId) {
+      openSession(sessionId);
+    }
+  }, [openSession, sessionId]);
+
+  const storedCopyId = isHostAbsent ? findStoredId('guest') : undefined;
   return {
     input,
     inputError,
-    joinAttempt,
+    joinStatus,
     changeInput(text) {
       setInput(text);
       setInputError(undefined);
-      cancelJoin();
+      stopJoin();
     },
     submitInput: () => startJoin(input),
+    resumeStoredCopy: storedCopyId
+      ? () => openSession(storedCopyId)
+      : undefined,
   };
 }

@@ -1,44 +1,67 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Card } from '../../components/Card';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import {
+  NameDialog,
+  type NameAction,
+} from '../../components/dialogs/NameDialog';
+import { useSessionSwitch } from '../../components/dialogs/useSessionSwitch';
 import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
 import { PillButton } from '../../components/PillButton';
-import { useAppSelector } from '../../hooks/useAppSelector';
+import { useDialogs } from '../../hooks/useDialogs';
 import { useOpenSession } from '../../hooks/useOpenSession';
-import { useRuntime } from '../../hooks/useRuntime';
-import {
-  presetActions,
-  presetSelectors,
-} from '../../redux/slices/presetsSlice';
+import { usePresets } from '../../hooks/usePresets';
+import { useSessionCommands } from '../../hooks/useSession';
+import { isolateText } from '../../text/phrases';
+import { getPresetTitle, parsePresetName } from '../../text/presetName';
 import type { Preset } from '../../types/records';
-import { getPresetTitle } from '../../text/presetName';
 import { PresetRow } from './components/PresetRow';
-import { RenameDialog } from './components/RenameDialog';
 import { useStyles } from './PresetsScreen.styles';
 
 export function PresetsScreen(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const openSession = useOpenSession();
-  const { controller, services, store } = useRuntime();
-  const presets = useAppSelector(presetSelectors.selectAll);
-  const [renamedPreset, setRenamedPreset] = useState<Preset | null>(null);
-  const [deletedPreset, setDeletedPreset] = useState<Preset | null>(null);
+  const switchSession = useSessionSwitch();
+  const { hostSession } = useSessionCommands();
+  const { openDialog } = useDialogs();
+  const { presets, savePreset, renamePreset, deletePreset } = usePresets();
 
   function startPreset(preset: Preset): void {
-    store.dispatch(
-      presetActions.savePreset({
-        ...preset,
-        lastUsedAt: services.timeSource.readWallMs(),
-      }),
+    switchSession('Start session', () => {
+      savePreset(preset, preset.id);
+      openSession(hostSession({ ...preset, title: getPresetTitle(preset) }));
+    });
+  }
+
+  function askForName(preset: Preset): void {
+    const renameAction: NameAction = {
+      label: 'Rename',
+      parseName: input => parsePresetName(input, presets, preset.id),
+      onSubmit: name => renamePreset(preset, name),
+    };
+    openDialog(
+      <NameDialog
+        title="Rename preset"
+        fieldLabel="Preset name"
+        initialName={preset.name}
+        actions={[renameAction]}
+      />,
     );
-    openSession(
-      controller.hostSession({ ...preset, title: getPresetTitle(preset) }),
+  }
+
+  function askToDelete({ id, name }: Preset): void {
+    openDialog(
+      <ConfirmDialog
+        title={`Delete “${isolateText(name)}”?`}
+        message="This can’t be undone."
+        choices={[{ label: 'Delete', onChoose: () => deletePreset(id) }]}
+      />,
     );
   }
 
@@ -72,31 +95,17 @@ export function PresetsScreen(): ReactNode {
           contentContainerStyle={styles.list}
           renderItem={({ item }) => (
             <PresetRow
+              // The list recycles rows, which would pass an open swipe on to another preset.
+              key={item.id}
               preset={item}
+              onEdit={() => navigation.navigate('Setup', { presetId: item.id })}
               onStart={() => startPreset(item)}
-              onRename={() => setRenamedPreset(item)}
-              onDelete={() => setDeletedPreset(item)}
+              onRename={() => askForName(item)}
+              onDelete={() => askToDelete(item)}
             />
           )}
         />
       </GestureHandlerRootView>
-      {renamedPreset && (
-        <RenameDialog
-          preset={renamedPreset}
-          onClose={() => setRenamedPreset(null)}
-        />
-      )}
-      {deletedPreset && (
-        <ConfirmDialog
-          title={`Delete “${deletedPreset.name}”?`}
-          message="This can’t be undone."
-          actionLabel="Delete"
-          onConfirm={() =>
-            store.dispatch(presetActions.deletePreset(deletedPreset.id))
-          }
-          onClose={() => setDeletedPreset(null)}
-        />
-      )}
     </Page>
   );
 }

@@ -3,37 +3,18 @@ import SearchXIcon from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { HomeButton } from '../../components/HomeButton';
-import { RemovalGuard } from '../../components/RemovalGuard';
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { useRuntime } from '../../hooks/useRuntime';
-import type { StackRoutes } from '../../types/routes';
-import { getLeaveWarning } from '../../text/lossWarnings';
+import { useSessionSnapshot } from '../../hooks/useSession';
+import { useSessionRestore } from '../../hooks/useSessionRestore';
+import type { StackRoutes } from '../../navigation/routes';
 import { ActiveSession } from './components/ActiveSession';
-import { useSessionRestore } from './useSessionRestore';
 
 export function SessionScreen(): ReactNode {
-  const { controller } = useRuntime();
   const { id } = useRoute<RouteProp<StackRoutes, 'Session'>>().params;
-  const snapshot = useAppSelector(({ session }) =>
-    session.snapshot?.id === id ? session.snapshot : null,
-  );
+  const snapshot = useSessionSnapshot();
   const isMissing = useSessionRestore(id);
 
-  if (snapshot) {
-    return (
-      <>
-        <ActiveSession
-          key={JSON.stringify([id, snapshot.state.mode, snapshot.state.config])}
-          snapshot={snapshot}
-        />
-        <RemovalGuard
-          title="Leave this session?"
-          actionLabel="Leave"
-          getWarning={() => getLeaveWarning(snapshot)}
-          onRemove={() => controller.leaveSession()}
-        />
-      </>
-    );
+  if (snapshot?.id === id) {
+    return <ActiveSession snapshot={snapshot} />;
   }
   return (
     isMissing && (

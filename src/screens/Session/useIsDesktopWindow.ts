@@ -1,11 +1,11 @@
 import { useWindowDimensions } from 'react-native';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/useServices';
 
 const MIN_DESKTOP_WIDTH = 1200;
 
 /** Whether there is room for extra labels, and most likely a keyboard. */
 export function useIsDesktopWindow(): boolean {
-  const { appWindow } = useRuntime().services;
+  const { appWindow } = useServices();
   return (
     useWindowDimensions().width >= MIN_DESKTOP_WIDTH && appWindow !== undefined
   );

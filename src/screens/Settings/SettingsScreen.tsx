@@ -1,14 +1,27 @@
+import MoonIcon from 'lucide-react-native/icons/moon';
+import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
+import SunIcon from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
+import { ChoiceGroup, type ChoiceOption } from '../../components/ChoiceGroup';
+import { DisplayNameField } from '../../components/DisplayNameField';
 import { Page } from '../../components/Page';
+import { PreferenceSwitch } from '../../components/PreferenceSwitch';
 import { RowGroup } from '../../components/RowGroup';
 import { Typography } from '../../components/Typography';
 import { HIDDEN_ALERTS_LABEL } from '../../constants/labels';
-import { useRuntime } from '../../hooks/useRuntime';
-import { DisplayNameField } from './components/DisplayNameField';
-import { PreferenceSwitch } from './components/PreferenceSwitch';
+import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
+import type { ThemeChoice } from '../../types/records';
+
+const THEME_OPTIONS: ChoiceOption<ThemeChoice>[] = [
+  { value: 'system', label: 'System', icon: SmartphoneIcon },
+  { value: 'light', label: 'Light', icon: SunIcon },
+  { value: 'dark', label: 'Dark', icon: MoonIcon },
+];
 
 export function SettingsScreen(): ReactNode {
-  const { visibility } = useRuntime().services;
+  const { visibility, haptics, speech } = useServices();
+  const [{ theme }, updateSettings] = useSettings();
   return (
     <Page title="Settings">
       <RowGroup title="You">
@@ -16,11 +29,18 @@ export function SettingsScreen(): ReactNode {
       </RowGroup>
       <RowGroup title="Alerts">
         <PreferenceSwitch name="sound" label="Sound" />
-        <PreferenceSwitch name="vibration" label="Vibration" />
+        {haptics && <PreferenceSwitch name="vibration" label="Vibration" />}
+        {speech && (
+          <PreferenceSwitch
+            name="spokenCues"
+            label="Spoken cues"
+            hint="Says each step’s name, and the next one during a rest"
+          />
+        )}
         <PreferenceSwitch
           name="warningCues"
           label="3-2-1 warnings"
-          hint="Before each workout phase of 5 s or more ends"
+          hint="As a workout phase ends. Work of 2 min or more also warns at 10 s"
         />
         <PreferenceSwitch
           name="halfwayCue"
@@ -46,6 +66,15 @@ export function SettingsScreen(): ReactNode {
           hint="For the “ends at” time"
         />
       </RowGroup>
+      <RowGroup title="Theme">
+        <ChoiceGroup
+          isQuiet
+          label="Theme"
+          options={THEME_OPTIONS}
+          value={theme}
+          onChange={choice => updateSettings({ theme: choice })}
+        />
+      </RowGroup>
       <RowGroup title="Privacy">
         <Typography>
           The timer lives on your devices. A relay passes messages along and
@@ -54,7 +83,7 @@ export function SettingsScreen(): ReactNode {
         <Typography tone="mutedForeground">
           Nothing is stored on a server. There are no accounts and no analytics.
           Your display name and a random device id go only to the people in your
-          session.
+          session. Your presets, open sessions and results stay on this device.
         </Typography>
       </RowGroup>
     </Page>

@@ -6,47 +6,70 @@ import {
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { parseJson } from '../../../protocol/parseJson';
 import { Page } from '../../components/Page';
-import { PillButton } from '../../components/PillButton';
 import { RowGroup } from '../../components/RowGroup';
-import { GUEST_CONTROL_LABEL } from '../../constants/labels';
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { presetSelectors } from '../../redux/slices/presetsSlice';
-import type { StackRoutes } from '../../types/routes';
-import { DiscardGuard } from './components/DiscardGuard';
+import {
+  CONTROL_LABELS,
+  GUEST_CONTROL_HINT,
+  GUEST_CONTROL_LABEL,
+} from '../../constants/labels';
+import { usePresets } from '../../hooks/usePresets';
+import { useSessionId, useSnapshotReader } from '../../hooks/useSession';
+import { useSessionRestore } from '../../hooks/useSessionRestore';
+import { useSetupDraft, type SetupDraft } from '../../hooks/useSetupDraft';
+import type { StackRoutes } from '../../navigation/routes';
+import { getSessionOptions } from '../../session/sharedState';
+import { getPresetTitle } from '../../text/presetName';
+import type { Preset } from '../../types/records';
 import { ModeFields } from './components/ModeFields';
 import { ModePicker } from './components/ModePicker';
 import { SavePresetCheckbox } from './components/SavePresetCheckbox';
+import { SetupFooter } from './components/SetupFooter';
 import { SetupSwitch } from './components/SetupSwitch';
 import { SetupTextField } from './components/SetupTextField';
 import { setupSchema } from './setupSchema';
-import { createSetupValues, type SetupValues } from './setupValues';
-import { useStartSession } from './useStartSession';
+import {
+  createSetupValues,
+  setupValuesSchema,
+  type SetupValues,
+} from './setupValues';
+import { useDraftGuard } from './useDraftGuard';
 
-export function SetupScreen(): ReactNode {
+interface SetupFormProps {
+  /** What the form was opened with. */
+  initialValues: SetupValues;
+  draft: SetupDraft;
+  preset: Preset | undefined;
+  /** Set when the form changes the open session's timer. */
+  sessionId: string | undefined;
+}
+
+function SetupForm({
+  initialValues,
+  draft,
+  preset,
+  sessionId,
+}: SetupFormProps): ReactNode {
   const navigation = useNavigation();
-  const { params } = useRoute<RouteProp<StackRoutes, 'Setup'>>();
-  const preset = useAppSelector(presetSelectors.selectAll).find(
-    ({ id }) => id === params?.presetId,
-  );
-  const startSession = useStartSession(preset);
   const form = useForm<SetupValues>({
     mode: 'onChange',
-    defaultValues: createSetupValues(preset),
+    defaultValues:
+      parseJson(setupValuesSchema, draft.storedText) ?? initialValues,
     resolver: yupResolver(setupSchema),
   });
+  const markSaved = useDraftGuard(form, initialValues, draft);
 
   return (
     <FormProvider {...form}>
       <Page
-        title="Session setup"
+        title={sessionId ? CONTROL_LABELS.config : 'Session setup'}
         onBack={navigation.goBack}
         footer={
-          <PillButton
-            isLarge
-            label="Start session"
-            disabled={!form.formState.isValid}
-            onPress={() => form.handleSubmit(startSession)()}
+          <SetupFooter
+            preset={preset}
+            sessionId={sessionId}
+            onSaved={markSaved}
           />
         }
       >
@@ -61,12 +84,67 @@ export function SetupScreen(): ReactNode {
           <SetupSwitch
             name="guestsCanControl"
             label={GUEST_CONTROL_LABEL}
-            hint="Anyone who joins can use the buttons"
+            hint={GUEST_CONTROL_HINT}
           />
           <SavePresetCheckbox />
         </RowGroup>
       </Page>
-      <DiscardGuard />
     </FormProvider>
+  );
+}
+
+function ChangeTimerForm({
+  sessionId,
+  draft,
+}: {
+  sessionId: string;
+  draft: SetupDraft;
+}): ReactNode {
+  const isMissing = useSessionRestore(sessionId);
+  const isOpen = useSessionId() === sessionId;
+  const snapshot = useSnapshotReader()();
+  if (isOpen && snapshot) {
+    return (
+      <SetupForm
+        initialValues={createSetupValues(getSessionOptions(snapshot.state))}
+        draft={draft}
+        preset={undefined}
+        sessionId={sessionId}
+      />
+    );
+  }
+  return (
+    isMissing && (
+      <SetupForm
+        initialValues={createSetupValues()}
+        draft={draft}
+        preset={undefined}
+        sessionId={undefined}
+      />
+    )
+  );
+}
+
+export function SetupScreen(): ReactNode {
+  const { presetId, sessionId } =
+    useRoute<RouteProp<StackRoutes, 'Setup'>>().params ?? {};
+  const preset = usePresets().presets.find(({ id }) => id === presetId);
+  const draft = useSetupDraft(sessionId ?? presetId ?? 'new');
+  if (!draft) {
+    return null;
+  }
+  if (sessionId) {
+    return <ChangeTimerForm sessionId={sessionId} draft={draft} />;
+  }
+  const initialValues = createSetupValues(
+    preset && { ...preset, title: getPresetTitle(preset) },
+  );
+  return (
+    <SetupForm
+      initialValues={initialValues}
+      draft={draft}
+      preset={preset}
+      sessionId={undefined}
+    />
   );
 }

@@ -5,15 +5,17 @@ import {
   ROUND_RANGE,
   SET_RANGE,
 } from '../../../protocol/limits';
-import type { ModeConfig } from '../../../protocol/sessionState';
-import type { ParseResult } from '../../input/parseResult';
+import type { ModeConfig, SessionOptions } from '../../../protocol/timerSetup';
+import { GET_READY_MS } from '../../constants/defaults';
 import {
   parseDuration,
   parseOptionalDuration,
 } from '../../input/durationInput';
 import { parseCount } from '../../input/numberInput';
+import type { ParseResult } from '../../input/parseResult';
 import { parseExerciseList, parseText } from '../../input/textInput';
-import type { SetupValues } from './setupValues';
+import { parseEditorItems } from './editor/editorParsing';
+import { FIELD_LABELS, type SetupValues } from './setupValues';
 
 type ConfigResults = {
   [Key in keyof ModeConfig]: ParseResult<ModeConfig[Key]>;
@@ -25,7 +27,12 @@ function parseConfigFields(values: SetupValues): ConfigResults {
     case 'countdown':
       return { durationMs: parseDuration(values.durationMs) };
     case 'interval':
+      if (values.isCustom) {
+        return { workout: parseEditorItems(values.workout) };
+      }
       return {
+        readyMs: { value: values.hasReadyPhase ? GET_READY_MS : undefined },
+        skipsLastRest: { value: values.skipsLastRest || undefined },
         workMs: parseDuration(values.workMs),
         restMs: values.noRest
           ? { value: undefined }
@@ -60,17 +67,47 @@ export function parseModeConfig(values: SetupValues): ModeConfig | null {
     : Object.fromEntries(results.map(([name, { value }]) => [name, value]));
 }
 
+/** Each invalid field's name and message. */
+function listErrors(values: SetupValues): [string, string][] {
+  const results = {
+    ...parseConfigFields(values),
+    title: parseText(values.title, MAX_TITLE_LENGTH),
+  };
+  return Object.entries(results).flatMap(
+    ([name, { error }]): [string, string][] => (error ? [[name, error]] : []),
+  );
+}
+
+/** Why the form cannot be submitted. Null if it can. */
+export function describeFirstError(values: SetupValues): string | null {
+  const [name = '', message = null] = listErrors(values)[0] ?? [];
+  // A labelled field shows its own message.
+  return FIELD_LABELS[name]
+    ? `Check “${FIELD_LABELS[name]}”: ${message?.replace(/^./, letter => letter.toLowerCase())}`
+    : message;
+}
+
+export function parseSessionOptions(
+  values: SetupValues,
+): SessionOptions | null {
+  const config = parseModeConfig(values);
+  return (
+    config && {
+      mode: values.mode,
+      config,
+      title: values.title.trim() || null,
+      guestsCanControl: values.guestsCanControl,
+    }
+  );
+}
+
 /** Lazy because the selected mode decides which fields count. */
 export const setupSchema = lazy((values: SetupValues) =>
   mixed<SetupValues>()
     .required()
     .test((_, context) => {
-      const results = {
-        ...parseConfigFields(values),
-        title: parseText(values.title, MAX_TITLE_LENGTH),
-      };
-      const errors = Object.entries(results).flatMap(([path, { error }]) =>
-        error ? [context.createError({ path, message: error })] : [],
+      const errors = listErrors(values).map(([path, message]) =>
+        context.createError({ path, message: () => message }),
       );
       return errors.length === 0 || new ValidationError(errors);
     }),

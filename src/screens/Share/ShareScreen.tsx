@@ -1,50 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
-import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
-import { Banner } from '../../components/Banner';
+import { RelayProblemBanner } from '../../components/RelayProblemBanner';
+import { TapGuard } from '../../components/TapGuard';
 import { WaitingNotice } from '../../components/WaitingNotice';
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { useRuntime } from '../../hooks/useRuntime';
-import type { SessionSnapshot } from '../../types/session';
-import { isCodeClaimed } from '../../session/sessionRules';
+import { useSessionCommands, useSessionSnapshot } from '../../hooks/useSession';
+import { isCodeClaimed } from '../../session/session';
+import { getRelayProblem, type SessionSnapshot } from '../../session/snapshot';
 import { BottomSheet } from './components/BottomSheet';
 import { Invitation } from './components/Invitation';
 
 export function ShareScreen(): ReactNode {
   const navigation = useNavigation();
-  const { controller } = useRuntime();
-  const snapshot = useAppSelector(state => state.session.snapshot);
+  const { shareSession } = useSessionCommands();
+  const snapshot = useSessionSnapshot();
   const hasSession = snapshot !== null;
 
   useEffect(() => {
     if (hasSession) {
-      controller.shareSession();
+      shareSession();
     } else {
       // Reached through the browser's history after the session ended.
       navigation.goBack();
     }
-  }, [controller, hasSession, navigation]);
+  }, [hasSession, navigation, shareSession]);
 
   return (
     snapshot && (
-      <BottomSheet title="Share this timer" onClose={navigation.goBack}>
-        <ShareContent snapshot={snapshot} />
-      </BottomSheet>
+      <TapGuard>
+        <BottomSheet title="Share this timer" onClose={navigation.goBack}>
+          <ShareContent snapshot={snapshot} />
+        </BottomSheet>
+      </TapGuard>
     )
   );
 }
 
 function ShareContent({ snapshot }: { snapshot: SessionSnapshot }): ReactNode {
   const { connection, shareStatus } = snapshot;
-  if (connection === 'offline' || connection === 'reconnecting') {
-    return (
-      <Banner
-        tint="warning"
-        icon={WifiOffIcon}
-        title="No connection"
-        message="Your timer keeps running. The link appears here once you’re back online."
-      />
-    );
+  const problem =
+    getRelayProblem(snapshot) ??
+    (connection === 'reconnecting' && 'no-connection');
+  if (problem) {
+    return <RelayProblemBanner problem={problem} />;
   }
   return isCodeClaimed(shareStatus) ? (
     <Invitation snapshot={snapshot} />

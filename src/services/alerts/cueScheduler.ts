@@ -1,26 +1,27 @@
+import { RestartableTimer } from '../../primitives/restartableTimer';
+import type { SessionSnapshot } from '../../session/snapshot';
+import { describeBoundaryAloud } from '../../text/descriptions';
 import { getEstimatedHostMs, getSleepMs } from '../../timer/clock/timeBase';
-import { getNextCue, isBoundaryCue, type Cue } from '../../timer/cues';
+import { readRawClocks } from '../../timer/clock/timeSource';
+import { isBoundaryCue, type Cue } from '../../timer/cues';
 import type { Settings } from '../../types/records';
 import type { CancelSound, Services } from '../../types/services';
-import type { SessionSnapshot } from '../../types/session';
-import type { Cancel } from '../../types/time';
-import { RestartableTimer } from '../../primitives/restartableTimer';
-import { readRawClocks } from '../../timer/clock/timeSource';
+import {
+  CueLog,
+  getPositionMs,
+  isAdvancing,
+  MAX_BOUNDARY_LATENESS_MS,
+} from './cueLog';
+import { CueSpeaker } from './cueSpeaker';
 
 const LOOKAHEAD_MS = 1500;
-const MAX_BOUNDARY_LATENESS_MS = 2000;
 const MAX_WARNING_LATENESS_MS = 150;
 /** A sound this close to its time may already be in the output buffer, so it is not moved. */
 const RESCHEDULE_CUTOFF_MS = 300;
 
-export type CueServices = Pick<
-  Services,
-  'timeSource' | 'scheduler' | 'visibility' | 'sound' | 'haptics'
->;
-
 export interface CueDelegate {
   getSettings(): Settings;
-  onCue(cue: Cue, snapshot: SessionSnapshot): void;
+  onCue(cue: Cue): void;
 }
 
 interface ScheduledCue extends Cue {
@@ -29,66 +30,67 @@ interface ScheduledCue extends Cue {
   cancelSound: CancelSound | null;
 }
 
-/** Schedules each cue's sound ahead on the shared clock, and plays each cue at most once per run. */
+/** Schedules each cue's sound ahead on the shared clock. */
 export class CueScheduler {
   private readonly timer: RestartableTimer;
-  private readonly unsubscribeVisibility: Cancel;
+  private readonly log = new CueLog();
+  private readonly speaker: CueSpeaker;
   private snapshot: SessionSnapshot | null = null;
   private scheduledCue: ScheduledCue | null = null;
   /** The `atMs` of a cue that was cancelled after its sound had begun. */
   private uncancelledSoundAtMs: number | null = null;
-  /** The `atMs` of each cue that was played or skipped in this run. */
-  private readonly handledCueTimes = new Set<number>();
 
   constructor(
-    private readonly services: CueServices,
+    private readonly services: Services,
     private readonly delegate: CueDelegate,
   ) {
+    this.speaker = new CueSpeaker(services);
     this.timer = new RestartableTimer(services.scheduler, () =>
       this.refreshSchedule(),
     );
-    this.unsubscribeVisibility = services.visibility.onChange(() =>
-      this.refreshSchedule(),
-    );
   }
 
+  /** Must also be called when a setting changes. */
   setSnapshot(snapshot: SessionSnapshot): void {
-    const previousRunId = this.snapshot?.state.runId;
-    const { runId } = snapshot.state;
-    this.snapshot = snapshot;
-    if (runId !== previousRunId) {
+    const previous = this.snapshot;
+    if (snapshot.plan !== previous?.plan) {
       this.cancelScheduledCue();
-      this.handledCueTimes.clear();
       this.uncancelledSoundAtMs = null;
-      // After a join, a resume or a refused reset, the cues that are already due stay silent.
-      const isNewRun = previousRunId !== undefined && runId > previousRunId;
-      if (!isNewRun) {
-        // A stopped timer keeps the cue at its current time for the next Start.
-        const positionMs =
-          this.getPositionMs(snapshot) ?? snapshot.state.accumulatedMs - 1;
-        this.takeOverdueCues(snapshot, positionMs);
-      }
     }
+    if (!isAdvancing(snapshot.timing.status) || !this.canSpeak()) {
+      this.speaker.stop();
+    }
+    this.snapshot = snapshot;
+    this.log.followTimer(
+      snapshot,
+      previous,
+      getEstimatedHostMs(
+        snapshot.timeBase,
+        readRawClocks(this.services.timeSource),
+      ),
+    );
     this.refreshSchedule();
   }
 
-  /** Must be called when a setting changes. */
-  refreshSchedule(): void {
-    const { snapshot } = this;
-    const positionMs = snapshot?.isClockVerified
-      ? this.getPositionMs(snapshot)
-      : null;
+  stop(): void {
+    this.speaker.stop();
     this.timer.stop();
-    if (snapshot) {
-      this.completeScheduledCue(snapshot, positionMs);
-    }
-    if (!snapshot || positionMs === null) {
-      this.cancelScheduledCue();
+    this.cancelScheduledCue();
+  }
+
+  private refreshSchedule(): void {
+    const { snapshot } = this;
+    if (!snapshot) {
       return;
     }
-    if (!this.isScheduledCueFinal(positionMs)) {
+    const positionMs = this.readPositionMs(snapshot);
+    const dueCues = this.takeScheduledCue(positionMs);
+    this.timer.stop();
+    if (positionMs === null) {
       this.cancelScheduledCue();
-      this.playOverdueCue(snapshot, positionMs);
+    } else if (!this.isScheduledCueFinal(positionMs)) {
+      this.cancelScheduledCue();
+      dueCues.push(...this.playOverdueCue(snapshot, positionMs));
       this.scheduleNextCue(snapshot, positionMs);
     }
     if (this.scheduledCue) {
@@ -97,48 +99,51 @@ export class CueScheduler {
           this.services.timeSource.readMonotonicMs(),
       );
     }
+    // Announcing comes last, because it takes time and can lead back to this method.
+    dueCues.forEach(cue => this.announceCue(cue, snapshot));
   }
 
-  stop(): void {
-    this.timer.stop();
-    this.cancelScheduledCue();
-    this.unsubscribeVisibility();
-  }
-
-  /** Elapsed time, continued past the finish. Null while no cue can become due. */
-  private getPositionMs({ state, timeBase }: SessionSnapshot): number | null {
+  /** Null while no cue can become due. */
+  private readPositionMs({
+    timing,
+    timeBase,
+    isClockTrusted,
+    access,
+  }: SessionSnapshot): number | null {
     const reading = readRawClocks(this.services.timeSource);
     const hostNowMs = getEstimatedHostMs(timeBase, reading);
-    const isAdvancing =
-      state.status === 'running' || state.status === 'finished';
     // A clock jump that the session has not seen yet is followed by a new snapshot.
     const isTimeBaseCurrent =
+      isClockTrusted &&
       getSleepMs(timeBase, reading) === 0 &&
-      hostNowMs <= (timeBase.limitHostMs ?? Infinity);
-    return isAdvancing && isTimeBaseCurrent
-      ? state.accumulatedMs + hostNowMs - state.anchorMs
+      hostNowMs <= timeBase.limitHostMs;
+    return isAdvancing(timing.status) &&
+      isTimeBaseCurrent &&
+      access !== 'inactive'
+      ? getPositionMs(timing, hostNowMs)
       : null;
   }
 
-  private completeScheduledCue(
-    snapshot: SessionSnapshot,
-    positionMs: number | null,
-  ): void {
+  /** Returns the scheduled cue if it has just become due. */
+  private takeScheduledCue(positionMs: number | null): Cue[] {
     const cue = this.scheduledCue;
     if (
       !cue ||
+      positionMs === null ||
       this.services.timeSource.readMonotonicMs() < cue.dueMonotonicMs
     ) {
-      return;
+      return [];
     }
-    this.handledCueTimes.add(cue.atMs);
+    const latenessMs = positionMs - cue.atMs;
     if (
-      positionMs !== null &&
-      positionMs - cue.atMs <= MAX_BOUNDARY_LATENESS_MS
+      latenessMs < -RESCHEDULE_CUTOFF_MS ||
+      latenessMs > MAX_BOUNDARY_LATENESS_MS
     ) {
-      this.scheduledCue = null;
-      this.announceCue(cue, snapshot);
+      return [];
     }
+    this.log.markCrossed(cue);
+    this.scheduledCue = null;
+    return [cue];
   }
 
   private isScheduledCueFinal(positionMs: number): boolean {
@@ -158,59 +163,32 @@ export class CueScheduler {
     );
   }
 
-  private findUnhandledCue(
-    { state }: SessionSnapshot,
-    afterMs: number,
-  ): Cue | null {
-    let cue = getNextCue(state, afterMs);
-    while (cue && this.handledCueTimes.has(cue.atMs)) {
-      cue = getNextCue(state, cue.atMs);
-    }
-    return cue;
-  }
-
-  /** Marks the recent cues that are already due as handled, and returns them. */
-  private takeOverdueCues(
-    snapshot: SessionSnapshot,
-    positionMs: number,
-  ): Cue[] {
-    const overdueCues: Cue[] = [];
-    let cue = this.findUnhandledCue(
-      snapshot,
-      positionMs - MAX_BOUNDARY_LATENESS_MS,
-    );
-    while (cue && cue.atMs <= positionMs) {
-      overdueCues.push(cue);
-      this.handledCueTimes.add(cue.atMs);
-      cue = this.findUnhandledCue(snapshot, cue.atMs);
-    }
-    return overdueCues;
-  }
-
-  /** Plays the latest cue that is already due, such as the one that a Start or a Skip begins. */
-  private playOverdueCue(snapshot: SessionSnapshot, positionMs: number): void {
-    const overdueCue = this.takeOverdueCues(snapshot, positionMs)
+  /** Plays and returns the latest cue that is already due, such as the one that a Start or a Skip begins. */
+  private playOverdueCue({ plan }: SessionSnapshot, positionMs: number): Cue[] {
+    const overdueCue = this.log
+      .takeOverdueCues(plan, positionMs)
       .filter(
         cue =>
           isBoundaryCue(cue) ||
           positionMs - cue.atMs <= MAX_WARNING_LATENESS_MS,
       )
       .pop();
-    if (overdueCue && this.isCueEnabled(overdueCue)) {
-      this.scheduleSound(overdueCue, 0);
-      this.announceCue(overdueCue, snapshot);
+    if (!overdueCue || !this.isCueEnabled(overdueCue)) {
+      return [];
     }
+    this.scheduleSound(overdueCue, 0);
+    return [overdueCue];
   }
 
   private scheduleNextCue(snapshot: SessionSnapshot, positionMs: number): void {
-    const cue = this.findUnhandledCue(snapshot, positionMs);
+    const cue = this.log.findArmedCue(snapshot.plan, positionMs);
     if (!cue) {
       return;
     }
-    // Read again: announcing the previous cue may have taken several milliseconds.
+    // Read again: starting the previous sound may have taken several milliseconds.
     const delayMs = Math.max(
       0,
-      cue.atMs - (this.getPositionMs(snapshot) ?? positionMs),
+      cue.atMs - (this.readPositionMs(snapshot) ?? positionMs),
     );
     if (!this.isCueEnabled(cue)) {
       this.timer.start(delayMs);
@@ -227,17 +205,26 @@ export class CueScheduler {
     }
   }
 
-  private isCueEnabled({ kind }: Cue): boolean {
+  private canAlert(): boolean {
     const { visibility } = this.services;
-    const { alertWhenHidden, warningCues, halfwayCue } =
-      this.delegate.getSettings();
-    const canAlert =
-      visibility.isForeground() ||
-      (visibility.supportsBackgroundAlerts && alertWhenHidden);
     return (
-      canAlert &&
-      (kind !== 'warning' || warningCues) &&
-      (kind !== 'halfway' || halfwayCue)
+      visibility.isForeground() ||
+      (visibility.supportsBackgroundAlerts &&
+        this.delegate.getSettings().alertWhenHidden)
+    );
+  }
+
+  private canSpeak(): boolean {
+    const { sound, spokenCues } = this.delegate.getSettings();
+    return sound && spokenCues && this.canAlert();
+  }
+
+  private isCueEnabled(cue: Cue): boolean {
+    const { warningCues, halfwayCue } = this.delegate.getSettings();
+    return (
+      this.canAlert() &&
+      (isBoundaryCue(cue) ||
+        (cue.kind === 'halfway' ? halfwayCue : warningCues))
     );
   }
 
@@ -250,11 +237,20 @@ export class CueScheduler {
     return isAudible ? this.services.sound.scheduleCue(kind, delayMs) : null;
   }
 
-  private announceCue({ kind, atMs }: Cue, snapshot: SessionSnapshot): void {
+  private announceCue(
+    { kind, atMs }: Cue,
+    { plan, state }: SessionSnapshot,
+  ): void {
+    this.uncancelledSoundAtMs = null;
     if (this.delegate.getSettings().vibration) {
-      this.services.haptics.playCue(kind);
+      this.services.haptics?.playPattern(kind);
     }
-    this.delegate.onCue({ kind, atMs }, snapshot);
+    if (this.canSpeak() && isBoundaryCue({ kind, atMs })) {
+      this.speaker.scheduleSpeech(
+        describeBoundaryAloud(plan, state.run.setup.mode, atMs),
+      );
+    }
+    this.delegate.onCue({ kind, atMs });
   }
 
   private cancelScheduledCue(): void {

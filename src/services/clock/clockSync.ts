@@ -1,4 +1,7 @@
 import type { RelayMessageOf } from '../../../protocol/relayMessages';
+import { applyJitter } from '../../primitives/random';
+import { RestartableTimer } from '../../primitives/restartableTimer';
+import type { ClockQuality } from '../../timer/clock/hostClock';
 import {
   addClockSample,
   estimateOffset,
@@ -7,8 +10,6 @@ import {
   type OffsetEstimate,
 } from '../../timer/clock/offsetEstimate';
 import type { Services } from '../../types/services';
-import { applyJitter } from '../../primitives/random';
-import { RestartableTimer } from '../../primitives/restartableTimer';
 
 /** Start-to-start intervals that put the early bursts about 3 s and 7 s after joining. */
 const EARLY_BURST_INTERVALS_MS = [3000, 4000];
@@ -47,6 +48,15 @@ export class ClockSync {
 
   get hasFullBurst(): boolean {
     return this.samples.length >= PINGS_PER_BURST;
+  }
+
+  get quality(): ClockQuality {
+    const earlyPingCount =
+      (EARLY_BURST_INTERVALS_MS.length + 1) * PINGS_PER_BURST;
+    if (this.samples.length >= earlyPingCount) {
+      return 'converged';
+    }
+    return this.hasFullBurst ? 'good' : 'rough';
   }
 
   /** Begins the burst schedule again and keeps the samples. */
@@ -125,7 +135,8 @@ export function createClockSample(
   pong: Pong,
   receivedDeviceMs: number,
 ): ClockSample {
-  const { t0, hostTime, relayPingTime, relayPongTime, relayId, epoch } = pong;
+  const { t0, hostTime, relayPingTime, relayPongTime, relayId, timelineId } =
+    pong;
   return {
     sentDeviceMs: t0,
     hostMs: hostTime,
@@ -135,6 +146,6 @@ export function createClockSample(
         ? null
         : { pingMs: relayPingTime, pongMs: relayPongTime },
     hostLink: pong.hostLink,
-    timelineId: `${relayId}/${epoch}`,
+    timelineId: `${relayId}/${timelineId}`,
   };
 }

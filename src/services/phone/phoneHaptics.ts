@@ -21,7 +21,7 @@ function convertToHapticEvents(pattern: number[]): HapticEvent[] {
 }
 
 export const phoneHaptics: Haptics = {
-  playCue(kind) {
+  playPattern(kind) {
     // The app has its own vibration setting, and a cue must be felt in silent mode too.
     HapticFeedback.triggerPattern(
       convertToHapticEvents(VIBRATION_PATTERNS[kind]),

@@ -1,16 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Clipboard from '@react-native-clipboard/clipboard';
 import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { AppState, Linking, Platform, Share } from 'react-native';
+import { Appearance, AppState, Linking, Platform } from 'react-native';
 import { getFirstInstallTime } from 'react-native-device-info';
 import uuid from 'react-native-uuid';
-import type { Services } from '../../types/services';
+import type { Services, Visibility } from '../../types/services';
+import { createInputTimestampConverter } from '../clock/inputClock';
 import { createWebSocketOpener } from '../realtime/webSocketOpener';
 import { phoneHaptics } from './phoneHaptics';
+import { phoneSharing } from './phoneSharing';
 import { createPhoneSound } from './phoneSound';
+import { createPhoneSpeech } from './phoneSpeech';
 import { resolveServerOrigin } from './serverOrigin';
 import { timeoutScheduler } from './timeoutScheduler';
 
@@ -24,28 +26,30 @@ function readWallMs(): number {
   return Date.now();
 }
 
+const visibility: Visibility = {
+  // iOS is `inactive` under the share dialog or the Control Center, and keeps running.
+  isForeground: () => AppState.currentState !== 'background',
+  onChange(listener) {
+    const subscription = AppState.addEventListener('change', state =>
+      listener(state !== 'background'),
+    );
+    return () => subscription.remove();
+  },
+  supportsBackgroundAlerts: false,
+};
+
 export function createPhoneServices(): Services {
   const serverOrigin = resolveServerOrigin(process.env.SAMETICK_SERVER_URL);
+  const isIos = Platform.OS === 'ios';
+  // True of React Native 0.83. By 0.86 the iOS clock stops in sleep, and `countsSleep` must become false.
+  const timeSource = { readMonotonicMs, readWallMs, countsSleep: isIos };
   return {
-    timeSource: {
-      readMonotonicMs,
-      readWallMs,
-      // True of React Native 0.83. By 0.86 the iOS clock stops in sleep, and this must become false.
-      countsSleep: Platform.OS === 'ios',
-      hasMonotonicInputTimestamps: Platform.OS === 'android',
-    },
+    timeSource,
+    convertInputTimestamp: isIos
+      ? createInputTimestampConverter(timeSource, visibility)
+      : inputTimestampMs => inputTimestampMs,
     scheduler: timeoutScheduler,
-    visibility: {
-      // iOS is `inactive` under the share dialog or the Control Center, and keeps running.
-      isForeground: () => AppState.currentState !== 'background',
-      onChange(listener) {
-        const subscription = AppState.addEventListener('change', state =>
-          listener(state !== 'background'),
-        );
-        return () => subscription.remove();
-      },
-      supportsBackgroundAlerts: false,
-    },
+    visibility,
     random: {
       getBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
     },
@@ -57,23 +61,17 @@ export function createPhoneServices(): Services {
     openSocket: createWebSocketOpener(serverOrigin),
     serverOrigin,
     sound: createPhoneSound(timeoutScheduler),
+    speech: createPhoneSpeech(),
     haptics: phoneHaptics,
+    setColorScheme: theme =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     wakeLock: {
       acquire() {
         activateKeepAwake();
         return deactivateKeepAwake;
       },
     },
-    sharing: {
-      copyText: async text => Clipboard.setString(text),
-      // Android drops `url`, so a link goes in `message`.
-      async shareText(message) {
-        await Share.share({ message });
-      },
-      async exportFile({ name, content }) {
-        await Share.share({ title: name, message: content }, { subject: name });
-      },
-    },
+    sharing: phoneSharing,
     // React Navigation's default waits only 150 ms for the link of a cold start.
     deepLinks: {
       prefixes: ['sametick://', serverOrigin],

@@ -1,12 +1,13 @@
 import { DEFAULT_PREFERENCES } from '../../constants/defaults';
+import { generateSecret } from '../../primitives/random';
 import type { Settings } from '../../types/records';
-import type { DeviceIdentity } from '../../types/services';
+import type { DeviceIdentity, Services } from '../../types/services';
 import { RecordStore } from './recordStore';
 import { SETTINGS_RECORD_ID } from './recordStores';
 
 async function createDefaultSettings(
   identity: DeviceIdentity,
-): Promise<Settings> {
+): Promise<Omit<Settings, 'deviceSecret'>> {
   const deviceId = identity.createDeviceId();
   const seed = deviceId + (await identity.readNameSeed());
   const suffix = Array.from(seed).reduce(
@@ -20,16 +21,22 @@ async function createDefaultSettings(
   };
 }
 
-/** On a first launch this also creates and stores the device's identity. */
+/** Also creates and stores whatever is missing of the device's identity. */
 export async function loadSettings(
   store: RecordStore<Settings>,
-  identity: DeviceIdentity,
+  { identity, random }: Pick<Services, 'identity' | 'random'>,
 ): Promise<Settings> {
   const storedSettings = await store.loadRecord(SETTINGS_RECORD_ID);
-  if (storedSettings) {
+  if (storedSettings?.deviceSecret) {
     return storedSettings;
   }
-  const settings = await createDefaultSettings(identity);
-  await store.saveRecord(SETTINGS_RECORD_ID, settings);
+  const settings = {
+    ...(storedSettings ?? (await createDefaultSettings(identity))),
+    deviceSecret: generateSecret(random),
+  };
+  await store.updateRecord(SETTINGS_RECORD_ID, currentSettings => ({
+    ...(currentSettings ?? settings),
+    deviceSecret: currentSettings?.deviceSecret || settings.deviceSecret,
+  }));
   return settings;
 }

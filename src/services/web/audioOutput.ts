@@ -1,4 +1,4 @@
-import type { AutoplayPolicy } from '../../types/services';
+import type { GestureGate } from '../../types/services';
 import type { Cancel } from '../../types/time';
 import { Emitter } from '../../primitives/emitter';
 import { listenToEvents } from './domEvents';
@@ -7,7 +7,7 @@ import { listenToEvents } from './domEvents';
 const START_TIMEOUT_MS = 500;
 
 /** Owns the page's AudioContext, which it opens on first use. */
-export class AudioOutput implements AutoplayPolicy {
+export class AudioOutput implements GestureGate {
   private readonly stateChanges = new Emitter();
   private context: AudioContext | null = null;
   private hasStartTimedOut = false;

@@ -1,14 +1,26 @@
 import uuid from 'react-native-uuid';
 import { VIBRATION_PATTERNS } from '../../constants/vibrationPatterns';
-import type { Services } from '../../types/services';
+import type { Haptics, Services } from '../../types/services';
 import { createWebSocketOpener } from '../realtime/webSocketOpener';
 import { browserSharing } from './browserSharing';
+import { closeSocketsWhileCached } from './browserSocket';
 import { createBrowserSound } from './browserSound';
+import { createBrowserSpeech } from './browserSpeech';
 import { browserStorage } from './browserStorage';
+import { IS_IOS_BROWSER } from './browserTraits';
 import { browserWakeLock } from './browserWakeLock';
 import { createBrowserWindow } from './browserWindow';
 import { listenToEvents } from './domEvents';
 import { createWorkerScheduler } from './workerScheduler';
+
+const browserHaptics: Haptics = {
+  playPattern(kind) {
+    // Chromium logs an error for a vibration before the first tap.
+    if (navigator.userActivation?.hasBeenActive) {
+      navigator.vibrate(VIBRATION_PATTERNS[kind]);
+    }
+  },
+};
 
 export function createBrowserServices(): Services {
   const { origin } = window.location;
@@ -18,8 +30,8 @@ export function createBrowserServices(): Services {
       readMonotonicMs: () => performance.now(),
       readWallMs: () => Date.now(),
       countsSleep: false,
-      hasMonotonicInputTimestamps: true,
     },
+    convertInputTimestamp: inputTimestampMs => inputTimestampMs,
     scheduler: createWorkerScheduler(),
     visibility: {
       isForeground: () => document.visibilityState === 'visible',
@@ -27,7 +39,7 @@ export function createBrowserServices(): Services {
         listenToEvents(document, ['visibilitychange'], () =>
           listener(document.visibilityState === 'visible'),
         ),
-      supportsBackgroundAlerts: true,
+      supportsBackgroundAlerts: !IS_IOS_BROWSER,
     },
     random: {
       getBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
@@ -37,16 +49,13 @@ export function createBrowserServices(): Services {
       readNameSeed: async () => String(Date.now()),
     },
     storage: browserStorage,
-    openSocket: createWebSocketOpener(origin),
+    openSocket: closeSocketsWhileCached(createWebSocketOpener(origin)),
     serverOrigin: origin,
     sound: createBrowserSound(),
-    haptics: {
-      playCue(kind) {
-        // Chromium logs an error for a vibration before the first tap.
-        if ('vibrate' in navigator && navigator.userActivation?.hasBeenActive) {
-          navigator.vibrate(VIBRATION_PATTERNS[kind]);
-        }
-      },
+    speech: createBrowserSpeech(),
+    haptics: 'vibrate' in navigator ? browserHaptics : undefined,
+    setColorScheme(theme) {
+      document.documentElement.dataset.theme = theme;
     },
     wakeLock: browserWakeLock,
     sharing: browserSharing,

@@ -2,6 +2,7 @@ import { getSoundFileName } from '../../constants/sounds';
 import { CUE_KINDS, type CueKind } from '../../timer/cues';
 import type { CancelSound, SoundPlayer } from '../../types/services';
 import { AudioOutput } from './audioOutput';
+import { createSilentSwitchGate } from './silentSwitch';
 
 const MAX_LATENESS_MS = 1000;
 
@@ -56,7 +57,8 @@ export function createBrowserSound(): SoundPlayer {
   requestAnimationFrame(loadMissingBuffers);
 
   return {
-    autoplayPolicy: output,
+    gestureGate: output,
+    silentSwitchGate: createSilentSwitchGate(),
     scheduleCue(kind, delayMs) {
       const dueMs = performance.now() + delayMs;
       const context = output.getContext();

@@ -1,18 +1,13 @@
 import type { AppWindow } from '../../types/services';
+import { createBrowserKeyboard } from './browserKeyboard';
 import { listenToEvents } from './domEvents';
+import { createTabRegistry } from './tabRegistry';
 
 export function createBrowserWindow(): AppWindow {
   const defaultTitle = document.title;
-  // Any key press makes the focused element match :focus-visible, so this is recorded when focus moves.
-  let focus = { element: document.activeElement, isFromKeyboard: false };
-  listenToEvents(document, ['focusin'], () => {
-    const element = document.activeElement;
-    if (element && element !== focus.element) {
-      focus = { element, isFromKeyboard: element.matches(':focus-visible') };
-    }
-  });
-
   return {
+    ...createBrowserKeyboard(),
+    ...createTabRegistry(),
     setTitle(title) {
       document.title = title ?? defaultTitle;
     },
@@ -36,36 +31,6 @@ export function createBrowserWindow(): AppWindow {
           void document.exitFullscreen();
         }
       };
-    },
-    onShortcut(key, listener) {
-      return listenToEvents(document, ['keydown', 'keyup'], event => {
-        const {
-          key: pressedKey,
-          ctrlKey,
-          metaKey,
-          altKey,
-          repeat,
-        } = event as KeyboardEvent;
-        const activatesControl =
-          key === ' ' && event.target === focus.element && focus.isFromKeyboard;
-        const isBehindDialog =
-          key !== 'escape' && document.querySelector('[aria-modal]') !== null;
-        if (
-          pressedKey.toLowerCase() !== key ||
-          ctrlKey ||
-          metaKey ||
-          altKey ||
-          activatesControl ||
-          isBehindDialog
-        ) {
-          return;
-        }
-        event.preventDefault();
-        event.stopPropagation();
-        if (event.type === 'keydown' && !repeat) {
-          listener(event.timeStamp);
-        }
-      });
     },
     onActivity: listener =>
       listenToEvents(

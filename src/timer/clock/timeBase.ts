@@ -20,11 +20,11 @@ export interface TimeBase extends RawClockReading {
   /** Displayed time minus estimated time, eased to zero. */
   residualMs: number;
   /** The displayed time stops here. */
-  limitHostMs: number | null;
+  limitHostMs: number;
   countsSleep: boolean;
 }
 
-/** Sleep since `base`. Crediting it here makes the first frame after waking correct. */
+/** Sleep since `base`. Adding it here makes the first frame after waking correct. */
 export function getSleepMs(base: TimeBase, reading: RawClockReading): number {
   'worklet';
   const wallGainMs =
@@ -64,6 +64,10 @@ export function getDisplayedHostMs(
   );
   return Math.min(
     getEstimatedHostMs(base, reading) + residualMs,
-    base.limitHostMs ?? Infinity,
+    base.limitHostMs,
   );
+}
+
+export function convertToWallMs(base: TimeBase, hostMs: number): number {
+  return base.wallMs + hostMs - base.hostMs;
 }

@@ -11,11 +11,10 @@ export interface TimeSource {
   readWallMs: () => number;
   /** Whether the monotonic clock is known to keep running while the device sleeps. */
   countsSleep: boolean;
-  /** Whether input event timestamps are on the monotonic clock. */
-  hasMonotonicInputTimestamps: boolean;
 }
 
-const MAX_INPUT_AGE_MS = 500;
+/** Longer than any stall of the thread. An older timestamp is on another clock. */
+const MAX_INPUT_AGE_MS = 10_000;
 
 export function readRawClocks(timeSource: TimeSource): RawClockReading {
   'worklet';
@@ -25,30 +24,24 @@ export function readRawClocks(timeSource: TimeSource): RawClockReading {
   };
 }
 
-/** The input event's own timestamp where it is plausible, otherwise the current time. */
+/** The input event's own time where it is plausible, otherwise the current time. */
 export function getTapMonotonicMs(
   timeSource: TimeSource,
-  inputTimestampMs?: number,
+  inputMonotonicMs: number = Infinity,
 ): number {
   const nowMs = timeSource.readMonotonicMs();
-  if (
-    inputTimestampMs === undefined ||
-    !timeSource.hasMonotonicInputTimestamps
-  ) {
-    return nowMs;
-  }
-  const ageMs = nowMs - inputTimestampMs;
-  return ageMs >= 0 && ageMs <= MAX_INPUT_AGE_MS ? inputTimestampMs : nowMs;
+  const ageMs = nowMs - inputMonotonicMs;
+  return ageMs >= 0 && ageMs <= MAX_INPUT_AGE_MS ? inputMonotonicMs : nowMs;
 }
 
 /** The elapsed time to display at this instant. */
 export function readElapsedMs(
-  { state, timeBase }: { state: TimingState; timeBase: TimeBase },
+  { timing, timeBase }: { timing: TimingState; timeBase: TimeBase },
   timeSource: TimeSource,
 ): number {
   'worklet';
   return getElapsedMs(
-    state,
+    timing,
     getDisplayedHostMs(timeBase, readRawClocks(timeSource)),
   );
 }

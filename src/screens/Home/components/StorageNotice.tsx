@@ -1,57 +1,35 @@
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { useAppSelector } from '../../../hooks/useAppSelector';
-import { useRuntime } from '../../../hooks/useRuntime';
-import { restoreStoredState } from '../../../redux/persistence';
-import { storageActions } from '../../../redux/slices/storageSlice';
-import { formatCount } from '../../../text/descriptions';
+import { ConfirmDialog } from '../../../components/dialogs/ConfirmDialog';
+import { StorageWarning } from '../../../components/StorageWarning';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useStorageHealth } from '../../../hooks/useStorageHealth';
+import { formatCount } from '../../../text/phrases';
 
 export function StorageNotice(): ReactNode {
-  const { services, records, store } = useRuntime();
-  const { unreadableKeys, hasFailed } = useAppSelector(state => state.storage);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { unreadableCount, removeUnreadableRecords } = useStorageHealth();
+  const { openDialog } = useDialogs();
 
-  async function deleteUnreadableRecords(): Promise<void> {
-    // A record that could not be deleted is reported again by the restore.
-    await Promise.allSettled(
-      unreadableKeys.map(key => services.storage.removeItem(key)),
-    );
-    store.dispatch(storageActions.clearProblems());
-    await restoreStoredState(store, records, services.identity);
-  }
-
-  if (unreadableKeys.length > 0) {
-    return (
-      <>
-        <Banner
-          tint="warning"
-          icon={TriangleAlertIcon}
-          title={`${formatCount(unreadableKeys.length, 'saved item')} can’t be read`}
-          message="Nothing was changed. A newer version of Sametick may open it."
-          action={{ label: 'Delete', onPress: () => setIsConfirming(true) }}
-        />
-        {isConfirming && (
-          <ConfirmDialog
-            title="Delete what can’t be read?"
-            message="Everything else stays. This can’t be undone."
-            actionLabel="Delete"
-            onConfirm={deleteUnreadableRecords}
-            onClose={() => setIsConfirming(false)}
-          />
-        )}
-      </>
+  function askToDelete(): void {
+    openDialog(
+      <ConfirmDialog
+        title="Delete what can’t be read?"
+        message="Everything else stays. This can’t be undone."
+        choices={[{ label: 'Delete', onChoose: removeUnreadableRecords }]}
+      />,
     );
   }
-  return (
-    hasFailed && (
-      <Banner
-        tint="warning"
-        icon={TriangleAlertIcon}
-        title="Changes aren’t being saved"
-        message="This device’s storage is full or blocked. Timers still work until you close the app."
-      />
-    )
+
+  return unreadableCount > 0 ? (
+    <Banner
+      tint="warning"
+      icon={TriangleAlertIcon}
+      title={`${formatCount(unreadableCount, 'saved item')} can’t be read`}
+      message="Nothing was changed. A newer version of Sametick may open it."
+      action={{ label: 'Delete', onPress: askToDelete }}
+    />
+  ) : (
+    <StorageWarning />
   );
 }

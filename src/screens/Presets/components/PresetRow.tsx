@@ -1,4 +1,5 @@
 import PencilIcon from 'lucide-react-native/icons/pencil';
+import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,6 +15,7 @@ import { useStyles } from './PresetRow.styles';
 interface PresetRowProps {
   preset: Preset;
   onStart: () => void;
+  onEdit: () => void;
   onRename: () => void;
   onDelete: () => void;
 }
@@ -21,13 +23,16 @@ interface PresetRowProps {
 export function PresetRow({
   preset,
   onStart,
+  onEdit,
   onRename,
   onDelete,
 }: PresetRowProps): ReactNode {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
-  // A mouse swipe ends with a click on the card, which must not start the preset.
+  // A mouse swipe ends with a click on the card, which must not press anything.
   const isSwiped = useRef(false);
+  const ignoreAfterSwipe = (action: () => void) => () =>
+    !isSwiped.current && action();
 
   function closeAndRun(action: () => void): void {
     swipeable.current?.close();
@@ -63,21 +68,24 @@ export function PresetRow({
         </View>
       )}
     >
-      <PresetCard
-        preset={preset}
-        onPress={() => !isSwiped.current && onStart()}
-      >
+      <PresetCard preset={preset} onPress={ignoreAfterSwipe(onStart)}>
+        <IconButton
+          label={`Edit ${preset.name}`}
+          icon={SlidersHorizontalIcon}
+          variant="plain"
+          onPress={ignoreAfterSwipe(onEdit)}
+        />
         <IconButton
           label={`Rename ${preset.name}`}
           icon={PencilIcon}
           variant="plain"
-          onPress={onRename}
+          onPress={ignoreAfterSwipe(onRename)}
         />
         <IconButton
           label={`Delete ${preset.name}`}
           icon={TrashIcon}
           variant="plain"
-          onPress={onDelete}
+          onPress={ignoreAfterSwipe(onDelete)}
         />
       </PresetCard>
     </Swipeable>

@@ -1,14 +1,22 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { preloadDeferredComponents } from '../../../components/deferComponent';
-import { useRuntime } from '../../../hooks/useRuntime';
+import { MAX_LAP_COUNT } from '../../../../protocol/limits';
+import {
+  deferComponent,
+  preloadDeferredComponents,
+} from '../../../components/deferComponent';
+import { TapGuard } from '../../../components/TapGuard';
+import { showToast } from '../../../components/toasts/showToast';
+import { TouchSurface } from '../../../components/TouchSurface';
+import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../../hooks/useSettings';
-import { useTimeInTitle } from '../../../hooks/useTimeInTitle';
 import { useTimerReadout } from '../../../hooks/useTimerReadout';
-import type { SessionSnapshot } from '../../../types/session';
-import { FullScreenView } from './fullScreen/FullScreenView';
+import type { SessionSnapshot } from '../../../session/snapshot';
+import { SessionNotices } from './SessionNotices';
 import { StandardView } from './StandardView';
+
+const DeferredFullScreenView = deferComponent(
+  async () => (await import('./fullScreen/FullScreenView')).FullScreenView,
+);
 
 /** Runs what both views need, and shows one of them. */
 export function ActiveSession({
@@ -16,37 +24,57 @@ export function ActiveSession({
 }: {
   snapshot: SessionSnapshot;
 }): ReactNode {
-  const { wakeLock } = useRuntime().services;
+  const { wakeLock, speech } = useServices();
   const [settings] = useSettings();
-  const isFocused = useIsFocused();
   const readout = useTimerReadout(snapshot);
   const [isFullScreen, setIsFullScreen] = useState(false);
-  const shouldStayAwake = settings.keepAwake || isFullScreen;
+  const [needsWakeTap, setNeedsWakeTap] = useState(false);
+  const shouldStayAwake =
+    (settings.keepAwake || isFullScreen) && snapshot.access !== 'inactive';
+  const isAtLapLimit = snapshot.state.run.laps.length >= MAX_LAP_COUNT;
 
-  useTimeInTitle(snapshot);
   useEffect(() => {
     requestAnimationFrame(preloadDeferredComponents);
   }, []);
   useEffect(
-    () => (shouldStayAwake ? wakeLock.acquire() : undefined),
+    () => (shouldStayAwake ? wakeLock.acquire(setNeedsWakeTap) : undefined),
     [shouldStayAwake, wakeLock],
   );
+  useEffect(
+    () => (settings.spokenCues ? speech?.prepareVoice() : undefined),
+    [settings.spokenCues, speech],
+  );
+  useEffect(() => {
+    if (isAtLapLimit) {
+      showToast(`Lap limit reached: ${MAX_LAP_COUNT} laps`);
+    }
+  }, [isAtLapLimit]);
 
+  const viewProps = {
+    snapshot,
+    readout,
+    notices: (
+      <SessionNotices
+        snapshot={snapshot}
+        needsWakeTap={shouldStayAwake && needsWakeTap}
+      />
+    ),
+  };
   return (
-    <View inert={!isFocused} style={StyleSheet.absoluteFill}>
-      {isFullScreen ? (
-        <FullScreenView
-          snapshot={snapshot}
-          readout={readout}
-          onExit={() => setIsFullScreen(false)}
-        />
-      ) : (
-        <StandardView
-          snapshot={snapshot}
-          readout={readout}
-          onFullScreen={() => setIsFullScreen(true)}
-        />
-      )}
-    </View>
+    <TouchSurface>
+      <TapGuard key={String(isFullScreen)}>
+        {isFullScreen ? (
+          <DeferredFullScreenView
+            {...viewProps}
+            onExit={() => setIsFullScreen(false)}
+          />
+        ) : (
+          <StandardView
+            {...viewProps}
+            onFullScreen={() => setIsFullScreen(true)}
+          />
+        )}
+      </TapGuard>
+    </TouchSurface>
   );
 }

@@ -7,7 +7,7 @@ interface DisplayTextProps extends TextProps {
   color: string;
 }
 
-const MIN_FONT_SIZE = 12;
+export const MIN_DISPLAY_FONT_SIZE = 12;
 
 /** Heavy text sized by the space around it rather than by the user's font scale. It keeps its height when empty. */
 export function DisplayText({
@@ -16,7 +16,7 @@ export function DisplayText({
   style,
   ...textProps
 }: DisplayTextProps): ReactNode {
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size));
+  const fontSize = Math.max(MIN_DISPLAY_FONT_SIZE, Math.round(size));
   const lineHeight = Math.round(fontSize * 1.2);
   return (
     <Text

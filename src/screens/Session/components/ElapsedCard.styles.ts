@@ -5,9 +5,10 @@ export const useStyles = defineStyles(() => ({
   card: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingTop: 16,
-    paddingBottom: 10,
+    paddingTop: 3,
     borderRadius: RADII.panel,
   },
+  roomyCard: { paddingTop: 16, paddingBottom: 10 },
+  captions: { flexDirection: 'row', gap: 12 },
   expandedCard: { flex: 1 },
 }));

@@ -1,8 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
 import type { TimerReadout } from '../../../hooks/useTimerReadout';
-import { isCountUpMode } from '../../../timer/modes';
-import { formatMainTime } from '../../../timer/readout';
 import { estimateTimeWidthEm } from '../../../text/textWidth';
+import { formatMainTime } from '../../../timer/readout';
 import { LiveText } from './LiveText';
 
 interface MainTimeProps {
@@ -10,6 +9,8 @@ interface MainTimeProps {
   maxWidth: number;
   maxFontSize: number;
   color: string;
+  /** The text that must fit, if not the current one. */
+  widestText?: string;
 }
 
 /** The large time, at the largest size that keeps it on one line. */
@@ -18,19 +19,20 @@ export function MainTime({
   maxWidth,
   maxFontSize,
   color,
+  widestText,
 }: MainTimeProps): ReactNode {
-  const { setup } = readout;
+  const { plan } = readout;
   const formatText = useCallback(
     (elapsedMs: number) => {
       'worklet';
-      return formatMainTime(setup, elapsedMs);
+      return formatMainTime(plan, elapsedMs);
     },
-    [setup],
+    [plan],
   );
   const fittingSize =
-    maxWidth / estimateTimeWidthEm(formatText(readout.elapsedMs));
+    maxWidth / estimateTimeWidthEm(widestText ?? formatText(readout.elapsedMs));
   const fontSize = Math.max(1, Math.floor(Math.min(fittingSize, maxFontSize)));
-  const label = isCountUpMode(setup.mode) ? 'Elapsed time' : 'Time remaining';
+  const label = plan.root ? 'Time remaining' : 'Elapsed time';
   return (
     <LiveText
       testID="time"

@@ -3,12 +3,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { STATUS_LABELS } from '../../../constants/labels';
 import { getPhaseColors } from '../../../constants/theme';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
-import { getExerciseName } from '../../../timer/workout';
-import {
-  describePhase,
-  describeSet,
-  joinDetails,
-} from '../../../text/descriptions';
+import { getDisplayedStatus } from '../../../session/snapshot';
+import { describePhase, describePosition } from '../../../text/descriptions';
+import { joinDetails } from '../../../text/phrases';
+import { listPlanSteps } from '../../../timer/plan';
 import type { SessionViewProps } from '../sessionViewProps';
 import { DisplayText } from './DisplayText';
 import { MainTime } from './MainTime';
@@ -18,19 +16,20 @@ import { ProgressRing } from './ProgressRing';
 const RING_PADDING = 14;
 
 /** The timer card of the modes that count down: the phase's colour, its ring and its time. */
-export function PhaseCard({ readout }: SessionViewProps): ReactNode {
+export function PhaseCard({ snapshot, readout }: SessionViewProps): ReactNode {
   const styles = useStyles();
   const [{ width, height }, handleLayout] = useMeasuredSize({
     width: 280,
     height: 280,
   });
   const { height: windowHeight } = useWindowDimensions();
-  const { setup, phase, status } = readout;
+  const { plan, phase } = readout;
+  const status = getDisplayedStatus(snapshot, readout.status);
   const { fill, foreground } = getPhaseColors(phase);
   const ringSize = Math.max(0, Math.min(width, height) - 2 * RING_PADDING);
   const exerciseSize = Math.min(width * 0.08, windowHeight * 0.055);
   const caption = [
-    phase && describeSet(setup.config, phase),
+    describePosition(phase),
     (status === 'idle' || status === 'paused') && STATUS_LABELS[status],
   ];
 
@@ -46,7 +45,7 @@ export function PhaseCard({ readout }: SessionViewProps): ReactNode {
             size={ringSize * 0.09}
             color={foreground}
           >
-            {describePhase(setup.config, phase)}
+            {describePhase(phase)}
           </DisplayText>
           <MainTime
             readout={readout}
@@ -59,13 +58,14 @@ export function PhaseCard({ readout }: SessionViewProps): ReactNode {
           </DisplayText>
         </View>
       </View>
-      {phase && setup.config.exercises && (
+      {phase && listPlanSteps(plan.root).some(step => step.name) && (
         <DisplayText
+          testID="exercise"
           size={exerciseSize}
           color={foreground}
           style={styles.exercise}
         >
-          {getExerciseName(setup.config, phase)}
+          {phase.name}
         </DisplayText>
       )}
     </View>

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '../../../components/Card';
+import { FigureRow } from '../../../components/FigureRow';
 import { WorkoutTimeline } from '../../../components/WorkoutTimeline';
+import { usePalette } from '../../../hooks/usePalette';
 import { useSettings } from '../../../hooks/useSettings';
+import { formatTimeOfDay, getEndWallMs } from '../../../text/timeOfDay';
 import { formatRemaining } from '../../../timer/durationFormat';
 import { isMultiPhaseMode } from '../../../timer/modes';
-import { getTotalMs } from '../../../timer/phases';
-import { describeRounds } from '../../../text/descriptions';
-import { formatTimeOfDay, getEndWallMs } from '../../../text/timeOfDay';
 import type { SessionViewProps } from '../sessionViewProps';
-import { FigureRow } from './FigureRow';
 import { useStyles } from './PhaseDetails.styles';
 import { TimelineCursor } from './TimelineCursor';
 import { TotalLeft } from './TotalLeft';
@@ -23,20 +23,26 @@ export function PhaseDetails({
   isTall,
 }: SessionViewProps & { isTall: boolean }): ReactNode {
   const styles = useStyles();
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const [{ clock24h }] = useSettings();
-  const { setup, phase, status } = readout;
+  const { plan, phase, status } = readout;
+  const { setup } = snapshot.state.run;
   const isWorkout = setup.mode === 'interval';
   const hasEndTime = status === 'running' || status === 'finished';
 
   const figures: Record<string, ReactNode> = {};
   if (isWorkout && phase) {
-    figures['Total left'] = <TotalLeft readout={readout} />;
-  } else if (isWorkout) {
-    figures.Rounds = describeRounds(setup.config);
-    figures.Length = formatRemaining(getTotalMs(setup));
+    figures['Total left'] = (
+      <TotalLeft
+        readout={readout}
+        fontSize={15 * fontScale}
+        color={palette.foreground}
+      />
+    );
   } else {
     figures.Length = formatRemaining(
-      phase ? phase.endMs - phase.startMs : getTotalMs(setup),
+      phase ? phase.endMs - phase.startMs : plan.totalMs,
     );
   }
   figures[phase ? 'Ends at' : 'Ended at'] = hasEndTime
@@ -45,7 +51,7 @@ export function PhaseDetails({
 
   const upcomingPhases = phase && isMultiPhaseMode(setup.mode) && (
     <UpcomingPhases
-      setup={setup}
+      plan={plan}
       phase={phase}
       maxCount={isTall ? TALL_LIST_LENGTH : 1}
     />
@@ -56,7 +62,7 @@ export function PhaseDetails({
       {!isTall && upcomingPhases}
       <FigureRow figures={figures} />
       {isWorkout && (
-        <WorkoutTimeline config={setup.config} hasLegend={isTall}>
+        <WorkoutTimeline plan={plan} hasLegend={isTall}>
           {phase && <TimelineCursor readout={readout} />}
         </WorkoutTimeline>
       )}

@@ -23,11 +23,11 @@ export function ProgressRing({
   size: number;
   color: string;
 }): ReactNode {
-  const { setup, liveElapsedMs, phase } = readout;
+  const { plan, liveElapsedMs, phase } = readout;
   const stepMs = useReducedMotion() ? 1000 : 1;
   const animatedProps = useAnimatedProps(() => {
     const remainingFraction = getRemainingFraction(
-      setup,
+      plan,
       Math.floor(liveElapsedMs.value / stepMs) * stepMs,
     );
     // Rounding skips the repaint on frames in which a long phase moves less than a pixel.

@@ -1,76 +1,72 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
-import MaximizeIcon from 'lucide-react-native/icons/maximize';
 import Share2Icon from 'lucide-react-native/icons/share-2';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { PillButton } from '../../../components/PillButton';
 import { Typography } from '../../../components/Typography';
 import { MODE_LABELS } from '../../../constants/labels';
+import type { SessionSnapshot } from '../../../session/snapshot';
+import { getTitle } from '../../../text/phrases';
 import { isCountUpMode } from '../../../timer/modes';
-import type { SessionSnapshot } from '../../../types/session';
-import { AlertToggles } from './AlertToggles';
+import { MenuButton } from './MenuButton';
 import { useStyles } from './SessionHeader.styles';
-import { StatusPills } from './StatusPills';
 
-const MIN_SINGLE_ROW_WIDTH = 620;
 const MIN_LABELLED_SHARE_WIDTH = 380;
+const MAX_LARGE_TITLE_LENGTH = 14;
 
+/** `children` go between the title and Share. */
 export function SessionHeader({
   snapshot,
-  onFullScreen,
-}: {
-  snapshot: SessionSnapshot;
-  onFullScreen: () => void;
-}): ReactNode {
+  children,
+}: PropsWithChildren<{ snapshot: SessionSnapshot }>): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const { id, state } = snapshot;
-  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
+  const title = getTitle(state.title, state.run.setup.mode);
+  const isTitleLong =
+    title.length > MAX_LARGE_TITLE_LENGTH * (width / MIN_LABELLED_SHARE_WIDTH);
   const ShareButton =
-    width / fontScale >= MIN_LABELLED_SHARE_WIDTH ? PillButton : IconButton;
-
-  const statusRow = (
-    <View style={[styles.row, styles.statusRow]}>
-      <StatusPills snapshot={snapshot} />
-      {!isCountUpMode(state.mode) && <AlertToggles />}
-    </View>
-  );
+    width / fontScale >= MIN_LABELLED_SHARE_WIDTH && !isTitleLong
+      ? PillButton
+      : IconButton;
 
   return (
-    <View style={styles.header}>
-      <View style={styles.row}>
-        <IconButton
-          label="Leave"
-          icon={ArrowLeftIcon}
-          onPress={() => navigation.goBack()}
-        />
-        <View style={styles.titles}>
-          <Typography variant="heading" role="heading">
-            {state.title ?? MODE_LABELS[state.mode]}
+    <View style={styles.row}>
+      <IconButton
+        label="Back"
+        icon={ArrowLeftIcon}
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.titles}>
+        <Typography
+          variant={isTitleLong ? 'label' : 'heading'}
+          role="heading"
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Typography>
+        {state.title !== null && !isCountUpMode(state.run.setup.mode) && (
+          <Typography
+            variant="caption"
+            tone="mutedForeground"
+            maxFontSizeMultiplier={1.4}
+          >
+            {MODE_LABELS[state.run.setup.mode]}
           </Typography>
-          {state.title !== null && (
-            <Typography variant="caption" tone="mutedForeground">
-              {MODE_LABELS[state.mode]}
-            </Typography>
-          )}
-        </View>
-        {isSingleRow && statusRow}
-        <IconButton
-          label="Full screen"
-          icon={MaximizeIcon}
-          onPress={onFullScreen}
-        />
-        <ShareButton
-          label="Share"
-          icon={Share2Icon}
-          variant="tinted"
-          onPress={() => navigation.navigate('Share', { id })}
-        />
+        )}
       </View>
-      {!isSingleRow && statusRow}
+      {children}
+      <ShareButton
+        label="Share"
+        icon={Share2Icon}
+        variant="tinted"
+        disabled={snapshot.access === 'inactive'}
+        onPress={() => navigation.navigate('Share', { id })}
+      />
+      <MenuButton snapshot={snapshot} />
     </View>
   );
 }

@@ -1,50 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import FlagIcon from 'lucide-react-native/icons/flag';
+import SunIcon from 'lucide-react-native/icons/sun';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
-import UnplugIcon from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
-import { Banner, type BannerProps } from '../../../components/Banner';
+import { Banner } from '../../../components/Banner';
+import { PillButton } from '../../../components/PillButton';
+import { RelayProblemBanner } from '../../../components/RelayProblemBanner';
+import { StorageWarning } from '../../../components/StorageWarning';
+import { getResultId } from '../../../session/result';
+import {
+  getRelayProblem,
+  type SessionSnapshot,
+} from '../../../session/snapshot';
+import { describeDeliveryProblem } from '../../../text/notices';
+import { formatCount } from '../../../text/phrases';
 import { isCountUpMode } from '../../../timer/modes';
-import type { HostStatus, SessionSnapshot } from '../../../types/session';
+import { HostNotice } from './HostNotice';
 import { SoundPrompt } from './SoundPrompt';
 
-const HOST_NOTICES: Record<
-  HostStatus,
-  Pick<BannerProps, 'title' | 'message'> | null
-> = {
-  connected: null,
-  disconnected: {
-    title: 'Host disconnected',
-    message: 'The timer keeps going here for up to 5 minutes.',
-  },
-  ended: {
-    title: 'Session ended',
-    message: 'It picks up again here if the host comes back.',
-  },
-  replaced: {
-    title: 'Open in another tab',
-    message: 'That tab runs this timer now. You can close this one.',
-  },
-};
-
-export function SessionNotices({
-  snapshot,
+/** This device's laps of the previous run, which the host never received. */
+function UndeliveredLapsNotice({
+  snapshot: { state, undeliveredLaps },
 }: {
   snapshot: SessionSnapshot;
 }): ReactNode {
-  const hostNotice = HOST_NOTICES[snapshot.hostStatus];
+  const navigation = useNavigation();
+  const { previousRun } = state;
+  const lapCount = undeliveredLaps.filter(
+    ({ control, holdReason }) =>
+      holdReason && control.runId === previousRun?.id,
+  ).length;
+  return (
+    previousRun &&
+    lapCount > 0 && (
+      <Banner
+        tint="warning"
+        icon={FlagIcon}
+        title={`${formatCount(lapCount, 'lap')} kept on this device`}
+        message={describeDeliveryProblem('run-ended')}
+        action={{
+          label: 'View',
+          onPress: () =>
+            navigation.navigate('Result', { id: getResultId(previousRun) }),
+        }}
+      />
+    )
+  );
+}
+
+export function SessionNotices({
+  snapshot,
+  needsWakeTap,
+}: {
+  snapshot: SessionSnapshot;
+  needsWakeTap: boolean;
+}): ReactNode {
   return (
     <>
-      {hostNotice && (
-        <Banner tint="warning" icon={UnplugIcon} {...hostNotice} />
-      )}
+      <HostNotice snapshot={snapshot} />
+      <UndeliveredLapsNotice snapshot={snapshot} />
+      <StorageWarning />
       {snapshot.shareStatus === 'contested' && (
         <Banner
           tint="warning"
           icon={TriangleAlertIcon}
-          title="Another session is using your code"
+          title="New people can’t join with this code right now"
           message="Your guests are still with you. To invite more people, start a new session."
         />
       )}
-      {!isCountUpMode(snapshot.state.mode) && <SoundPrompt />}
+      {getRelayProblem(snapshot) === 'outdated' && (
+        <RelayProblemBanner problem="outdated" />
+      )}
+      {!isCountUpMode(snapshot.state.run.setup.mode) && <SoundPrompt />}
+      {/* Any tap makes the wake lock try again, so this button needs no handler. */}
+      {needsWakeTap && (
+        <PillButton
+          label="Tap to keep the screen on"
+          icon={SunIcon}
+          variant="tinted"
+        />
+      )}
     </>
   );
 }

@@ -3,82 +3,113 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { deferComponent } from '../../../components/deferComponent';
 import { isCountUpMode } from '../../../timer/modes';
-import type { SessionViewProps } from '../sessionViewProps';
+import type { SessionLayoutProps } from '../sessionViewProps';
+import { useIsShortWindow } from '../useIsShortWindow';
+import { PhaseControls } from './controls/PhaseControls';
+import { RaceControls } from './controls/RaceControls';
 import { ElapsedCard } from './ElapsedCard';
 import { PhaseCard } from './PhaseCard';
 import { PhaseDetails } from './PhaseDetails';
 import { SessionHeader } from './SessionHeader';
-import { SessionNotices } from './SessionNotices';
 import { useStyles } from './StandardView.styles';
-import { TimerControls } from './TimerControls';
+import { StatusRow } from './StatusRow';
 
 const DeferredLapPanel = deferComponent(
-  async () => (await import('./laps/LapPanel')).LapPanel,
+  async () => (await import('./LapPanel')).LapPanel,
 );
 
 const MIN_TWO_COLUMN_WIDTH = 540;
+const MIN_SINGLE_HEADER_WIDTH = 620;
 const MIN_TALL_HEIGHT = 520;
+/** Below this, as at high zoom, one column has no room for fixed controls, so the whole page scrolls. */
+const MIN_FIXED_LAYOUT_HEIGHT = 400;
 
-/** The controls stay outside every scroll view, where a touch-down could be the start of a scroll. */
+/** The controls stay outside every scroll view if they can, since a touch-down there could be the start of a scroll. */
 export function StandardView({
   onFullScreen,
+  notices,
   ...viewProps
-}: SessionViewProps & { onFullScreen: () => void }): ReactNode {
+}: SessionLayoutProps & { onFullScreen: () => void }): ReactNode {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { snapshot } = viewProps;
-  const isCountUp = isCountUpMode(snapshot.state.mode);
+  const { mode } = snapshot.state.run.setup;
+  const isCountUp = isCountUpMode(mode);
   const isTall = height >= MIN_TALL_HEIGHT;
   // A countdown has too few details to fill a tall second column.
   const hasTwoColumns =
     width >= MIN_TWO_COLUMN_WIDTH &&
     width > height &&
-    !(isTall && snapshot.state.mode === 'countdown');
+    !(isTall && mode === 'countdown');
   const needsFullHeightRing = hasTwoColumns && !isCountUp && !isTall;
+  const hasSingleHeader = width / fontScale >= MIN_SINGLE_HEADER_WIDTH;
+  const isScrolling = !hasTwoColumns && height < MIN_FIXED_LAYOUT_HEIGHT;
+  const spacing = useIsShortWindow() ? styles.tight : styles.roomy;
 
-  const notices = <SessionNotices snapshot={snapshot} />;
+  const statusRow = (
+    <StatusRow snapshot={snapshot} onFullScreen={onFullScreen} />
+  );
   const timer = isCountUp ? (
     <ElapsedCard {...viewProps} isExpanded={hasTwoColumns} />
   ) : (
     <PhaseCard {...viewProps} />
   );
-  const controls = <TimerControls {...viewProps} />;
+  const controls = isCountUp ? (
+    <RaceControls {...viewProps} />
+  ) : (
+    <PhaseControls {...viewProps} />
+  );
 
   return (
     <SafeAreaView style={styles.fill}>
-      <View style={[styles.page, hasTwoColumns && styles.widePage]}>
-        <SessionHeader snapshot={snapshot} onFullScreen={onFullScreen} />
-        <View style={styles.columns}>
-          {hasTwoColumns && (
-            <View style={styles.column}>
-              {timer}
-              {!needsFullHeightRing && controls}
-            </View>
-          )}
-          <View style={[styles.column, hasTwoColumns && styles.sideColumn]}>
-            {isCountUp ? (
-              <>
-                {notices}
-                {!hasTwoColumns && timer}
-                <View style={styles.fill}>
-                  <DeferredLapPanel {...viewProps} />
-                </View>
-              </>
-            ) : (
-              <ScrollView
-                tabIndex={0}
-                style={styles.scroller}
-                contentContainerStyle={styles.scrollContent}
-              >
-                {notices}
-                {!hasTwoColumns && timer}
-                <PhaseDetails {...viewProps} isTall={hasTwoColumns && isTall} />
-              </ScrollView>
+      <ScrollView
+        scrollEnabled={isScrolling}
+        contentContainerStyle={isScrolling ? styles.scrollingPage : styles.fill}
+      >
+        <View style={[styles.page, spacing, hasTwoColumns && styles.widePage]}>
+          <SessionHeader snapshot={snapshot}>
+            {hasSingleHeader && statusRow}
+          </SessionHeader>
+          {!hasSingleHeader && !isScrolling && statusRow}
+          <View style={styles.columns}>
+            {hasTwoColumns && (
+              <View style={[styles.fill, spacing]}>
+                {timer}
+                {!needsFullHeightRing && controls}
+              </View>
             )}
-            {(!hasTwoColumns || needsFullHeightRing) && controls}
+            <View
+              style={[styles.fill, spacing, hasTwoColumns && styles.sideColumn]}
+            >
+              {isCountUp ? (
+                <>
+                  {!hasTwoColumns && timer}
+                  <View style={[styles.clipped, spacing]}>
+                    {notices}
+                    <DeferredLapPanel {...viewProps} />
+                  </View>
+                </>
+              ) : (
+                <ScrollView
+                  tabIndex={0}
+                  style={styles.scroller}
+                  contentContainerStyle={[styles.scrollContent, spacing]}
+                >
+                  {!isScrolling && notices}
+                  {!hasTwoColumns && timer}
+                  {isScrolling && notices}
+                  <PhaseDetails
+                    {...viewProps}
+                    isTall={hasTwoColumns && isTall}
+                  />
+                </ScrollView>
+              )}
+              {(!hasTwoColumns || needsFullHeightRing) && controls}
+            </View>
           </View>
+          {!hasSingleHeader && isScrolling && statusRow}
         </View>
-      </View>
+      </ScrollView>
     </SafeAreaView>
   );
 }

@@ -2,7 +2,12 @@ import { RADII } from '../../../constants/theme';
 import { defineStyles } from '../../../hooks/usePalette';
 
 export const useStyles = defineStyles(palette => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
   target: { justifyContent: 'center', borderRadius: RADII.pill },
   pill: {
     flexDirection: 'row',

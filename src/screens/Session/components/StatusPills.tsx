@@ -3,21 +3,23 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Role } from '../../../../protocol/clientMessages';
 import { MemoizedIcon } from '../../../components/MemoizedIcon';
-import { showToast } from '../../../components/ToastHost';
+import { showToast } from '../../../components/toasts/showToast';
 import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
+import { CONNECTION_LABELS } from '../../../constants/labels';
+import { useDialogs } from '../../../hooks/useDialogs';
 import { usePalette } from '../../../hooks/usePalette';
-import { useRuntime } from '../../../hooks/useRuntime';
-import type { SessionSnapshot } from '../../../types/session';
-import { formatCount } from '../../../text/descriptions';
+import { useSessionCommands } from '../../../hooks/useSession';
+import type { SessionSnapshot } from '../../../session/snapshot';
+import { formatCount } from '../../../text/phrases';
+import { PeopleDialog } from './PeopleDialog';
 import { useStyles } from './StatusPills.styles';
 
-const OFFLINE_BADGE = { label: 'Offline', tone: 'mutedForeground' } as const;
-const CONNECTION_BADGES = {
-  connecting: OFFLINE_BADGE,
-  offline: OFFLINE_BADGE,
-  live: { label: 'Live', tone: 'successForeground' },
-  reconnecting: { label: 'Reconnecting', tone: 'warningForeground' },
+const CONNECTION_TONES = {
+  connecting: 'mutedForeground',
+  offline: 'mutedForeground',
+  live: 'successForeground',
+  reconnecting: 'warningForeground',
 } as const;
 
 function describeSync(role: Role, boundMs: number | null): string {
@@ -36,27 +38,25 @@ export function StatusPills({
 }): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const { controller } = useRuntime();
-  const { role, connection, hostStatus, participantCount } = snapshot;
-  const { label, tone } = CONNECTION_BADGES[connection];
+  const { readSyncBoundMs } = useSessionCommands();
+  const { openDialog } = useDialogs();
+  const { role, connection, hostStatus, isClockSynced } = snapshot;
+  const { participantCount } = snapshot.room;
+  const tone = CONNECTION_TONES[connection];
   const isSyncing =
-    connection === 'live' &&
-    hostStatus === 'connected' &&
-    controller.getSyncBoundMs() === null;
+    connection === 'live' && hostStatus === 'connected' && !isClockSynced;
 
   return (
     <View style={styles.row}>
       <Touchable
         accessibilityHint="Shows how closely this device is in sync"
-        onPress={() =>
-          showToast(describeSync(role, controller.getSyncBoundMs()))
-        }
+        onPress={() => showToast(describeSync(role, readSyncBoundMs()))}
         style={styles.target}
       >
         <View style={styles.pill}>
           <View style={[styles.dot, { backgroundColor: palette[tone] }]} />
           <Typography testID="connection" variant="label" tone={tone}>
-            {label}
+            {CONNECTION_LABELS[connection]}
           </Typography>
           {isSyncing && (
             <Typography variant="caption" tone="mutedForeground">
@@ -65,21 +65,22 @@ export function StatusPills({
           )}
         </View>
       </Touchable>
-      <View
-        accessible
-        role="img"
+      <Touchable
         aria-label={formatCount(participantCount, 'participant')}
-        style={styles.pill}
+        onPress={() => openDialog(<PeopleDialog />)}
+        style={styles.target}
       >
-        <MemoizedIcon
-          icon={UsersIcon}
-          size={15}
-          color={palette.mutedForeground}
-        />
-        <Typography testID="participants" variant="label">
-          {participantCount}
-        </Typography>
-      </View>
+        <View style={styles.pill}>
+          <MemoizedIcon
+            icon={UsersIcon}
+            size={15}
+            color={palette.mutedForeground}
+          />
+          <Typography testID="participants" variant="label">
+            {participantCount}
+          </Typography>
+        </View>
+      </Touchable>
     </View>
   );
 }

@@ -6,7 +6,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import type { TimerReadout } from '../../../hooks/useTimerReadout';
-import { getTotalMs } from '../../../timer/phases';
 import { useStyles } from './TimelineCursor.styles';
 
 /** Dims the elapsed part of the timeline and marks its edge. */
@@ -18,7 +17,7 @@ export function TimelineCursor({
   const styles = useStyles();
   const [{ width }, handleLayout] = useMeasuredSize({ width: 0, height: 0 });
   const { liveElapsedMs } = readout;
-  const totalMs = getTotalMs(readout.setup);
+  const { totalMs } = readout.plan;
   const offset = useDerivedValue(() =>
     Math.round((width * liveElapsedMs.value) / totalMs),
   );

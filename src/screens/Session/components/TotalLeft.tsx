@@ -1,15 +1,11 @@
 import { useCallback, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { usePalette } from '../../../hooks/usePalette';
-import type { TimerReadout } from '../../../hooks/useTimerReadout';
 import { formatRemaining } from '../../../timer/durationFormat';
-import { getTotalMs } from '../../../timer/phases';
-import { LiveText } from './LiveText';
+import { LiveText, type LiveTextProps } from './LiveText';
 
-export function TotalLeft({ readout }: { readout: TimerReadout }): ReactNode {
-  const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
-  const totalMs = getTotalMs(readout.setup);
+export function TotalLeft(
+  textProps: Pick<LiveTextProps, 'readout' | 'fontSize' | 'color'>,
+): ReactNode {
+  const { totalMs } = textProps.readout.plan;
   const formatText = useCallback(
     (elapsedMs: number) => {
       'worklet';
@@ -17,13 +13,5 @@ export function TotalLeft({ readout }: { readout: TimerReadout }): ReactNode {
     },
     [totalMs],
   );
-  return (
-    <LiveText
-      label="Total left"
-      readout={readout}
-      formatText={formatText}
-      fontSize={15 * fontScale}
-      color={palette.foreground}
-    />
-  );
+  return <LiveText {...textProps} label="Total left" formatText={formatText} />;
 }

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import type { CountFieldName, SetupValues } from '../setupValues';
+import {
+  FIELD_LABELS,
+  type CountFieldName,
+  type SetupValues,
+} from '../setupValues';
 import { FieldRow } from './FieldRow';
 import { NumberBox } from './NumberBox';
 
-export function CountField({
-  name,
-  label,
-}: {
-  name: CountFieldName;
-  label: string;
-}): ReactNode {
+export function CountField({ name }: { name: CountFieldName }): ReactNode {
+  const label = FIELD_LABELS[name];
   const { field, fieldState } = useController<SetupValues, CountFieldName>({
     name,
   });

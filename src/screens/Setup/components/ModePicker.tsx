@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { TIMER_MODES, type TimerMode } from '../../../../protocol/sessionState';
+import { TIMER_MODES, type TimerMode } from '../../../../protocol/timerSetup';
+import { ChoiceGroup } from '../../../components/ChoiceGroup';
 import { MODE_APPEARANCE } from '../../../components/modeAppearance';
-import { PillButton } from '../../../components/PillButton';
 import { Typography } from '../../../components/Typography';
 import { MODE_LABELS } from '../../../constants/labels';
 import type { SetupValues } from '../setupValues';
@@ -18,25 +18,23 @@ const MODE_HINTS: Record<TimerMode, string> = {
   lap: 'Records each lap, with the fastest, slowest and average.',
 };
 
+const MODE_OPTIONS = TIMER_MODES.map(mode => ({
+  value: mode,
+  label: MODE_LABELS[mode],
+  icon: MODE_APPEARANCE[mode].icon,
+}));
+
 export function ModePicker(): ReactNode {
   const styles = useStyles();
   const { field } = useController<SetupValues, 'mode'>({ name: 'mode' });
   return (
     <View style={styles.picker}>
-      <View role="radiogroup" aria-label="Mode" style={styles.chips}>
-        {TIMER_MODES.map(mode => (
-          <PillButton
-            key={mode}
-            role="radio"
-            aria-checked={mode === field.value}
-            label={MODE_LABELS[mode]}
-            icon={MODE_APPEARANCE[mode].icon}
-            variant={mode === field.value ? 'primary' : 'outline'}
-            onPress={() => field.onChange(mode)}
-            style={styles.chip}
-          />
-        ))}
-      </View>
+      <ChoiceGroup
+        label="Mode"
+        options={MODE_OPTIONS}
+        value={field.value}
+        onChange={field.onChange}
+      />
       <Typography variant="caption" tone="mutedForeground">
         {MODE_HINTS[field.value]}
       </Typography>

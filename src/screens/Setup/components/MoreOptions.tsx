@@ -1,10 +1,15 @@
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
-import { useFormContext, useFormState } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import type { ModeConfig } from '../../../../protocol/timerSetup';
+import { Banner } from '../../../components/Banner';
 import { PillButton } from '../../../components/PillButton';
 import { RowGroup } from '../../../components/RowGroup';
+import { isolateText } from '../../../text/phrases';
+import { parseModeConfig } from '../setupSchema';
 import type { SetupValues } from '../setupValues';
 import { CountField } from './CountField';
 import { DurationField } from './DurationField';
@@ -12,17 +17,35 @@ import { useStyles } from './MoreOptions.styles';
 import { SetupSwitch } from './SetupSwitch';
 import { SetupTextField } from './SetupTextField';
 
+function describeUnusedOptions({
+  rounds = 0,
+  sets,
+  setBreakMs,
+  exercises = [],
+}: ModeConfig): string {
+  const unusedNames = exercises.slice(rounds).map(isolateText).join(', ');
+  return [
+    unusedNames &&
+      `${unusedNames} won’t run: there are more exercises than rounds.`,
+    sets === 1 &&
+      setBreakMs &&
+      'The set break won’t run: there is only one set.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 export function MoreOptions(): ReactNode {
   const styles = useStyles();
-  const { getValues } = useFormContext<SetupValues>();
-  const { errors } = useFormState<SetupValues>();
-  const [isOpened, setIsOpened] = useState(() => {
+  const { control, getValues } = useFormContext<SetupValues>();
+  const [isExpanded, setIsExpanded] = useState(() => {
     const { noRest, sets, exercises } = getValues();
     return noRest || sets !== '1' || exercises !== '';
   });
-  // An error that disables Start must stay in view.
-  const isExpanded =
-    isOpened || Boolean(errors.sets ?? errors.setBreakMs ?? errors.exercises);
+  const unusedOptions = useWatch({
+    control,
+    compute: values => describeUnusedOptions(parseModeConfig(values) ?? {}),
+  });
 
   return (
     <View style={styles.section}>
@@ -31,7 +54,7 @@ export function MoreOptions(): ReactNode {
         variant="outline"
         icon={isExpanded ? ChevronUpIcon : ChevronDownIcon}
         aria-expanded={isExpanded}
-        onPress={() => setIsOpened(!isExpanded)}
+        onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
         <RowGroup>
@@ -40,8 +63,8 @@ export function MoreOptions(): ReactNode {
             label="No rest"
             hint="Each round runs straight into the next"
           />
-          <CountField name="sets" label="Sets" />
-          <DurationField name="setBreakMs" label="Set break" hint="Optional" />
+          <CountField name="sets" />
+          <DurationField name="setBreakMs" hint="Optional" />
           <SetupTextField
             multiline
             name="exercises"
@@ -50,6 +73,9 @@ export function MoreOptions(): ReactNode {
             style={styles.exercises}
           />
         </RowGroup>
+      )}
+      {unusedOptions !== '' && (
+        <Banner tint="warning" icon={TriangleAlertIcon} title={unusedOptions} />
       )}
     </View>
   );

@@ -3,7 +3,8 @@ import { useController } from 'react-hook-form';
 import { SwitchRow, type SwitchRowProps } from '../../../components/SwitchRow';
 import type { SetupValues } from '../setupValues';
 
-type SwitchName = 'noRest' | 'guestsCanControl';
+type SwitchName =
+  'noRest' | 'hasReadyPhase' | 'skipsLastRest' | 'guestsCanControl';
 
 export function SetupSwitch({
   name,

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
 import type { SetupValues } from '../setupValues';
 
-type TextFieldName = 'title' | 'exercises';
+type TextFieldName = 'title' | 'exercises' | 'workoutText';
 
 export function SetupTextField({
   name,

@@ -17,6 +17,15 @@ export const useStyles = defineStyles(palette => ({
     borderTopLeftRadius: RADII.panel,
     borderTopRightRadius: RADII.panel,
   },
+  dragHandle: {
+    position: 'absolute',
+    top: 6,
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: palette.strongLine,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,10 +8,14 @@ import { DeferredQrCode } from '../../../components/DeferredQrCode';
 import { SharingButtons } from '../../../components/SharingButtons';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Typography } from '../../../components/Typography';
-import { GUEST_CONTROL_LABEL } from '../../../constants/labels';
-import { useRuntime } from '../../../hooks/useRuntime';
-import type { SessionSnapshot } from '../../../types/session';
-import { createJoinLink, isLoopbackOrigin } from '../../../text/joinLink';
+import {
+  GUEST_CONTROL_HINT,
+  GUEST_CONTROL_LABEL,
+} from '../../../constants/labels';
+import { useServices } from '../../../hooks/useServices';
+import { useSessionCommands } from '../../../hooks/useSession';
+import type { SessionSnapshot } from '../../../session/snapshot';
+import { createJoinLink, isLoopbackLink } from '../../../text/joinLink';
 import { useStyles } from './Invitation.styles';
 
 const QR_SIZE = 176;
@@ -22,10 +26,11 @@ export function Invitation({
   snapshot: SessionSnapshot;
 }): ReactNode {
   const styles = useStyles();
-  const { controller, services } = useRuntime();
-  const { copyText, shareText } = services.sharing;
-  const { role, state, linkOrigin } = snapshot;
-  const link = createJoinLink(snapshot);
+  const { sharing, serverOrigin } = useServices();
+  const { setGuestsCanControl } = useSessionCommands();
+  const { copyText, shareText } = sharing;
+  const { role, state } = snapshot;
+  const link = createJoinLink(snapshot, serverOrigin);
   const copyLink = {
     run: () => copyText(link),
     successMessage: 'Link copied. Paste it into a message.',
@@ -66,7 +71,17 @@ export function Invitation({
           { label: 'Share', icon: Share2Icon, ...shareLink },
         ]}
       />
-      {isLoopbackOrigin(linkOrigin) && (
+      {role === 'host' && (
+        <Typography
+          variant="caption"
+          tone="mutedForeground"
+          style={styles.link}
+        >
+          Come back after sending it, and keep Sametick open: people can join
+          only while it is.
+        </Typography>
+      )}
+      {isLoopbackLink(link) && (
         <Banner
           tint="warning"
           icon={MonitorIcon}
@@ -78,7 +93,8 @@ export function Invitation({
         <SwitchRow
           label={GUEST_CONTROL_LABEL}
           value={state.guestsCanControl}
-          onChange={value => controller.setGuestsCanControl(value)}
+          hint={GUEST_CONTROL_HINT}
+          onChange={setGuestsCanControl}
         />
       )}
     </>

@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useRuntime } from '../../../../hooks/useRuntime';
+import { useServices } from '../../../../hooks/useServices';
 import { RestartableTimer } from '../../../../primitives/restartableTimer';
 
 const IDLE_TIMEOUT_MS = 4000;
 
 /** Returns whether the user was active recently, and the view's `onTouchEnd`. */
 export function useIdleFade(): [boolean, (() => void) | undefined] {
-  const { appWindow, scheduler } = useRuntime().services;
+  const { appWindow, scheduler } = useServices();
   const [isActive, setIsActive] = useState(true);
   const [idleTimer] = useState(
     () =>

@@ -1,0 +1,20 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Takes over Android's Back key while mounted. */
+export function useBackKey(onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handlePress();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, []);
+}

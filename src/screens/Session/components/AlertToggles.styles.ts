@@ -1,5 +1,0 @@
-import { defineStyles } from '../../../hooks/usePalette';
-
-export const useStyles = defineStyles(() => ({
-  row: { flexDirection: 'row', gap: 8 },
-}));

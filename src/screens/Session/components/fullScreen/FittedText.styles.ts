@@ -1,0 +1,5 @@
+import { defineStyles } from '../../../../hooks/usePalette';
+
+export const useStyles = defineStyles(() => ({
+  box: { justifyContent: 'center' },
+}));
