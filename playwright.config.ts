@@ -5,6 +5,7 @@ export default defineConfig({
   projects: [
     { name: 'behaviour', testDir: 'test/browser' },
     { name: 'matrix', testDir: 'test/matrix' },
+    { name: 'engines', testDir: 'test/engines' },
   ],
   workers: '100%',
   fullyParallel: true,

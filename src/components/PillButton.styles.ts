@@ -13,7 +13,7 @@ export const useStyles = defineStyles(palette => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  small: { gap: 5, paddingHorizontal: 8, paddingVertical: 3 },
+  small: { gap: 4, paddingHorizontal: 12, paddingVertical: 3 },
   medium: {},
   large: { minHeight: 56 },
   plain: {},

@@ -47,6 +47,7 @@ function TimerBarContent({
   const { fill, foreground: color } = isCountUpMode(mode)
     ? ACCENT_PAIR
     : getPhaseColors(phase);
+  const title = getTitle(state.title, mode);
   const time = formatTimeToSecond(plan, elapsedMs);
   const detail = joinDetails([
     HOST_STATUS_NOTES[hostStatus] ??
@@ -57,13 +58,13 @@ function TimerBarContent({
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.column}>
       <Touchable
-        aria-label={`Return to timer, ${detail}, ${time}`}
+        aria-label={`Return to timer, ${title}, ${detail}, ${time}`}
         onPress={() => navigation.navigate('Session', { id })}
         style={[styles.bar, { backgroundColor: fill }]}
       >
         <View style={styles.text}>
           <Typography variant="strong" numberOfLines={1} style={{ color }}>
-            {getTitle(state.title, mode)}
+            {title}
           </Typography>
           <Typography variant="caption" style={{ color }}>
             {detail}

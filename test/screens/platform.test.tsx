@@ -74,7 +74,9 @@ testOnAndroid(
     await pressBackKey(app);
     await app.advanceTime(3000);
     expect(
-      screen.getByRole('button', { name: 'Return to timer, Running, 00:03' }),
+      screen.getByRole('button', {
+        name: 'Return to timer, Stopwatch, Running, 00:03',
+      }),
     ).toBeOnTheScreen();
   },
 );

@@ -50,6 +50,7 @@ export function ToastHost(): ReactNode {
 
   return (
     <Toast
+      type="message"
       config={TOAST_CONFIG}
       topOffset={insets.top + 4}
       swipeable={false}

@@ -19,7 +19,7 @@ export function showToast(
   if (toastSlots.size > 0) {
     toastSlots.forEach(showInSlot => showInSlot({ message, durationMs }));
   } else {
-    Toast.show({ type: 'message', text1: message, visibilityTime: durationMs });
+    Toast.show({ text1: message, visibilityTime: durationMs });
   }
   // Browsers ignore this call and announce the toast's `alert` role instead.
   AccessibilityInfo.announceForAccessibility(message);

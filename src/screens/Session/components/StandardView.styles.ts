@@ -11,6 +11,7 @@ export const useStyles = defineStyles(() => ({
     paddingTop: 4,
     paddingBottom: 8,
   },
+  roomyPage: { paddingTop: 10, paddingBottom: 14 },
   widePage: { maxWidth: 1400 },
   roomy: { gap: 10 },
   tight: { gap: 4 },

@@ -44,7 +44,8 @@ export function StandardView({
   const needsFullHeightRing = hasTwoColumns && !isCountUp && !isTall;
   const hasSingleHeader = width / fontScale >= MIN_SINGLE_HEADER_WIDTH;
   const isScrolling = !hasTwoColumns && height < MIN_FIXED_LAYOUT_HEIGHT;
-  const spacing = useIsShortWindow() ? styles.tight : styles.roomy;
+  const isShort = useIsShortWindow();
+  const spacing = isShort ? styles.tight : styles.roomy;
 
   const statusRow = (
     <StatusRow snapshot={snapshot} onFullScreen={onFullScreen} />
@@ -66,7 +67,14 @@ export function StandardView({
         scrollEnabled={isScrolling}
         contentContainerStyle={isScrolling ? styles.scrollingPage : styles.fill}
       >
-        <View style={[styles.page, spacing, hasTwoColumns && styles.widePage]}>
+        <View
+          style={[
+            styles.page,
+            spacing,
+            !isShort && styles.roomyPage,
+            hasTwoColumns && styles.widePage,
+          ]}
+        >
           <SessionHeader snapshot={snapshot}>
             {hasSingleHeader && statusRow}
           </SessionHeader>

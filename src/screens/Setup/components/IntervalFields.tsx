@@ -109,7 +109,6 @@ export function IntervalFields(): ReactNode {
       {isCustom && undoItems && (
         <PillButton
           label="Undo"
-          text="Bring the removed steps back"
           icon={Undo2Icon}
           variant="outline"
           onPress={() => dispatch({ type: 'undo' })}

@@ -77,8 +77,8 @@ export function Invitation({
           tone="mutedForeground"
           style={styles.link}
         >
-          Come back after sending it, and keep Sametick open: people can join
-          only while it is.
+          Come back after sending it. People can join only while you keep
+          Sametick open.
         </Typography>
       )}
       {isLoopbackLink(link) && (

@@ -18,8 +18,8 @@ import { UndoButton } from './UndoButton';
 
 const PHASE_BUTTONS = {
   previous: { icon: SkipBackIcon, text: 'Previous' },
-  extend: { icon: PlusIcon, text: '15 s' },
-  skip: { icon: SkipForwardIcon, text: 'Skip phase' },
+  extend: { icon: PlusIcon, text: '15 seconds' },
+  skip: { icon: SkipForwardIcon, text: 'Skip' },
 } as const;
 
 function PhaseButton({

@@ -1,3 +1,4 @@
+import Undo2Icon from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { PillButton } from '../../../../components/PillButton';
 import { TapGuard } from '../../../../components/TapGuard';
@@ -20,7 +21,7 @@ export function UndoButton({ snapshot, readout }: SessionViewProps): ReactNode {
       <TapGuard key={control.eventId}>
         <PillButton
           label={CONTROL_LABELS.undo}
-          text={`Undo ${control.type}`}
+          icon={Undo2Icon}
           accessibilityHint={`Takes back the ${control.type}`}
           variant="tinted"
           size="small"
