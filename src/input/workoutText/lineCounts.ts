@@ -2,7 +2,7 @@
 import { isBlock } from '../../../protocol/workout';
 import { canRepeat } from './blocks';
 import { findDirection, findLinesAbove, findLinesBelow } from './countScope';
-import { isRecovery, isRest } from './kinds';
+import { hasKind, isRecovery, isRest } from './kinds';
 import { listItems, rejectLine, type Line, type LineOfType } from './lines';
 
 const MAX_BLOCK_DEPTH = 2;
@@ -116,19 +116,23 @@ export function resolveCounts(
   return resolved;
 }
 
-/** Refuses "4 x 5 min hard" above "2 min rest", where the rest may or may not repeat. */
-export function rejectDetachedRests(lines: readonly Line[]): Line[] {
+/**
+ * Refuses a count whose next line may or may not repeat with it: "4 x 5 min hard" above
+ * "2 min rest", or "3 x 30 s fast," with its open comma above any step.
+ */
+export function rejectDetachedSteps(lines: readonly Line[]): Line[] {
   return lines.map((line, index) => {
-    const item = listItems([line]).at(-1);
-    const repeatsOneStep =
-      item &&
-      isBlock(item) &&
-      item.items.length === 1 &&
-      !item.items.some(isBlock);
+    const block = listItems([line]).at(-1);
+    const [nextItem] = listItems([lines[index + 1]]);
     const hasBrackets = /[x×] ?[([]|[)\]] ?[x×]/i.test(line.text);
-    return repeatsOneStep &&
-      !hasBrackets &&
-      isRecovery(listItems([lines[index + 1]])[0])
+    if (!block || !isBlock(block) || hasBrackets) {
+      return line;
+    }
+    const repeatsOneStep =
+      block.items.length === 1 && !block.items.some(isBlock);
+    const hasTrailingSeparator = /(?:[,+/]|\bthen)$/i.test(line.text);
+    return (repeatsOneStep && isRecovery(nextItem)) ||
+      (hasTrailingSeparator && hasKind(nextItem, 'work', 'rest'))
       ? rejectLine(line, 'inlineScope')
       : line;
   });

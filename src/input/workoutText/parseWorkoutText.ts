@@ -7,7 +7,7 @@ import { listSteps, type WorkoutItem } from '../../../protocol/workout';
 import { splitLines } from '../normalization';
 import { applySectionKinds, resolveHeadings } from './headings';
 import {
-  rejectDetachedRests,
+  rejectDetachedSteps,
   resolveCounts,
   splitSkipLines,
 } from './lineCounts';
@@ -24,7 +24,7 @@ const MAX_TEXT_LENGTH = 20_000;
 const PASSES: ((lines: readonly Line[]) => Line[])[] = [
   joinNameLines,
   splitSkipLines,
-  rejectDetachedRests,
+  rejectDetachedSteps,
   resolveTotals,
   resolveHeadings,
   resolveCounts,
