@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import {
@@ -86,26 +85,23 @@ export function PresetsScreen(): ReactNode {
   }
   return (
     <Page title="Presets" isScrollable={false}>
-      {/* Rooted here, its only use, to keep the gesture library out of the first download. */}
-      <GestureHandlerRootView>
-        <FlashList
-          data={presets}
-          keyExtractor={preset => preset.id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
-          renderItem={({ item }) => (
-            <PresetRow
-              // The list recycles rows, which would pass an open swipe on to another preset.
-              key={item.id}
-              preset={item}
-              onEdit={() => navigation.navigate('Setup', { presetId: item.id })}
-              onStart={() => startPreset(item)}
-              onRename={() => askForName(item)}
-              onDelete={() => askToDelete(item)}
-            />
-          )}
-        />
-      </GestureHandlerRootView>
+      <FlashList
+        data={presets}
+        keyExtractor={preset => preset.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) => (
+          <PresetRow
+            // The list recycles rows, which would pass an open swipe on to another preset.
+            key={item.id}
+            preset={item}
+            onEdit={() => navigation.navigate('Setup', { presetId: item.id })}
+            onStart={() => startPreset(item)}
+            onRename={() => askForName(item)}
+            onDelete={() => askToDelete(item)}
+          />
+        )}
+      />
     </Page>
   );
 }

@@ -6,11 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import {
-  Gesture,
-  GestureDetector,
-  GestureHandlerRootView,
-} from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -65,9 +61,7 @@ export function BottomSheet({
     });
 
   return (
-    <GestureHandlerRootView
-      style={[styles.scrim, { paddingTop: insets.top + 12 }]}
-    >
+    <View style={[styles.scrim, { paddingTop: insets.top + 12 }]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -106,6 +100,6 @@ export function BottomSheet({
           {children}
         </ScrollView>
       </Animated.View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
