@@ -14,8 +14,8 @@ const EXTENSIONS = [
   '.js',
   '.json',
 ];
-const WORKLET_LIBRARY_PATTERN =
-  /node_modules\/react-native-(reanimated|worklets|gesture-handler)\//;
+/** In a browser, only the callers of Reanimated's hooks need the transform, not Reanimated itself. */
+const WORKLET_LIBRARY_PATTERN = /node_modules\/react-native-gesture-handler\//;
 const WORKLET_USE_PATTERN = /worklet|react-native-reanimated/;
 
 /** Without this transform the build succeeds, but the timer's display never moves. */

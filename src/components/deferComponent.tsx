@@ -31,7 +31,11 @@ export function deferComponent<Props extends object>(
   };
 }
 
-/** A failure is not reported here; the component tries again when it is rendered. */
-export function preloadDeferredComponents(): void {
-  void Promise.allSettled(loaders.map(loadComponent => loadComponent()));
+/** Loads every deferred component after the caller's first frame. One that fails tries again when it is rendered. */
+export function usePreloading(): void {
+  useEffect(() => {
+    requestAnimationFrame(() =>
+      Promise.allSettled(loaders.map(loadComponent => loadComponent())),
+    );
+  }, []);
 }

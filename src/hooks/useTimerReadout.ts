@@ -5,7 +5,7 @@ import {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { RestartableTimer } from '../primitives/restartableTimer';
 import type { TimerView } from '../session/controls/control';
 import { getDisplayedStatus, type SessionSnapshot } from '../session/snapshot';
@@ -17,7 +17,7 @@ import { formatMainTime } from '../timer/readout';
 import { useServices } from './useServices';
 
 /** Frames run from this long before a second turns over until as long after it, which absorbs a late timer. */
-const TURNOVER_MARGIN_MS = 25;
+const TURNOVER_MARGIN_MS = 20;
 
 /** A session's time, for rendering. */
 export interface TimerReadout extends TimerView {
@@ -65,21 +65,24 @@ export function useTimerReadout({
     liveClock.value = clock;
     const timer = new RestartableTimer(scheduler, updateFrameLoop);
     function updateFrameLoop(): void {
-      const currentMs = readElapsedMs(clock, timeSource);
-      const windowOffsetMs = (currentMs + TURNOVER_MARGIN_MS) % 1000;
+      const windowOffsetMs =
+        (readElapsedMs(clock, timeSource) + TURNOVER_MARGIN_MS) % 1000;
       const isInWindow = windowOffsetMs < 2 * TURNOVER_MARGIN_MS;
-      const needsFrames = isMoving && (isInWindow || !showsWholeSeconds);
-      frameLoop.setActive(needsFrames);
-      if (!needsFrames) {
-        liveElapsedMs.value = currentMs;
-      }
-      if (isMoving && showsWholeSeconds) {
-        timer.start(
-          (isInWindow ? 2 * TURNOVER_MARGIN_MS : 1000) - windowOffsetMs,
-        );
+      frameLoop.setActive(isInWindow);
+      timer.start(
+        (isInWindow ? 2 * TURNOVER_MARGIN_MS : 1000) - windowOffsetMs,
+      );
+      // No frame may have run in the window.
+      if (!isInWindow) {
+        scheduleOnUI(updateFrame);
       }
     }
-    updateFrameLoop();
+    liveElapsedMs.value = readElapsedMs(clock, timeSource);
+    if (isMoving && showsWholeSeconds) {
+      updateFrameLoop();
+    } else {
+      frameLoop.setActive(isMoving);
+    }
     return () => timer.stop();
   }, [
     clock,
@@ -90,6 +93,7 @@ export function useTimerReadout({
     scheduler,
     showsWholeSeconds,
     timeSource,
+    updateFrame,
   ]);
 
   useAnimatedReaction(

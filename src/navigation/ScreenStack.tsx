@@ -4,17 +4,13 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import {
-  deferComponent,
-  preloadDeferredComponents,
-} from '../components/deferComponent';
+import { useMemo, useRef, type ReactNode } from 'react';
+import { deferComponent } from '../components/deferComponent';
 import { renderScreenFrame } from '../components/ScreenFrame';
 import { FONTS, type Palette } from '../constants/theme';
 import { useDialogs } from '../hooks/useDialogs';
 import { usePalette } from '../hooks/usePalette';
 import { useServices } from '../hooks/useServices';
-import { useJoinProgress, useSessionId } from '../hooks/useSession';
 import { SessionScreen } from '../screens/Session/SessionScreen';
 import { createLinkingOptions } from './linking';
 import { MainTabs } from './MainTabs';
@@ -58,18 +54,6 @@ export function ScreenStack(): ReactNode {
     [deepLinks],
   );
 
-  const [isReady, setIsReady] = useState(false);
-  const sessionId = useSessionId();
-  const hasSession =
-    useJoinProgress().joinStatus === 'joining' || sessionId !== null;
-
-  useEffect(() => {
-    // A session opened by its address draws its timer first, and preloads afterwards.
-    if (isReady && !hasSession) {
-      preloadDeferredComponents();
-    }
-  }, [hasSession, isReady]);
-
   const { closeDialog } = useDialogs();
   const containerRef = useNavigationContainerRef();
   const routeKey = useRef<string>(undefined);
@@ -89,7 +73,6 @@ export function ScreenStack(): ReactNode {
       linking={linking}
       theme={createNavigationTheme(palette)}
       documentTitle={{ enabled: false }}
-      onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}

@@ -8,7 +8,7 @@ import {
 } from '../timer/clock/deviceClock';
 import { createHostClock } from '../timer/clock/hostClock';
 import { createRun } from '../timer/run';
-import { evaluateOutbox } from './outbox';
+import { evaluateOutbox, listUndeliveredLaps } from './outbox';
 import {
   getHostMs,
   updateHostState,
@@ -22,6 +22,7 @@ import {
 } from './sharedState';
 
 const JOIN_TIMEOUT_MS = 8000;
+const GUEST_RECORD_LIFETIME_MS = 2 * 24 * 60 * 60 * 1000;
 
 export interface SessionRecord extends DurableSession {
   state: SharedState;
@@ -197,5 +198,17 @@ export function isRecordNewer(
     !state ||
     (record.state.hostEpoch - state.hostEpoch ||
       record.state.version - state.version) > 0
+  );
+}
+
+/** Guests often just close the app. Their copy goes after a while, unless it has laps to deliver; its run becomes a result. */
+export function isRecordExpired(
+  record: SessionRecord,
+  wallMs: number,
+): boolean {
+  return (
+    record.role === 'guest' &&
+    wallMs - record.savedAtWallMs > GUEST_RECORD_LIFETIME_MS &&
+    listUndeliveredLaps(record).length === 0
   );
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { tapLaps } from '../session/deviceActions';
 import { startPair } from '../session/startPair';
 import { STOPWATCH } from '../support/setups';
 import { readTime, renderApp } from './renderApp';
@@ -111,4 +112,16 @@ test('the badge shows the sync bound', async () => {
   const { app } = await joinByLink();
   await app.pressControl('Live');
   expect(screen.getByText(/^In sync within ±\d ms$/)).toBeOnTheScreen();
+});
+
+test('a session that a guest closed three days ago has become a result', async () => {
+  const { simulation, host, guest } = await startPair(STOPWATCH);
+  await tapLaps(simulation, host, 2);
+  await guest.killApp();
+  host.closeApp();
+  const app = await renderApp({ simulation, storage: guest.platform.storage });
+  app.platform.clock.stepWallClock(3 * 24 * 60 * 60 * 1000);
+  await app.pressControls(/^Settings/, /^Home/);
+  expect(screen.queryByText('Still open')).toBeNull();
+  expect(screen.getByTestId('result-row')).toBeOnTheScreen();
 });

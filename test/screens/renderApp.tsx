@@ -33,6 +33,8 @@ export async function renderApp({
 
   async function advanceTime(durationMs) {
     await act(() => simulation.advanceTime(durationMs));
+    // Runs the timers that the resulting render has set.
+    await act(() => simulation.advanceTime(0));
     await act(() => jest.advanceTimersByTimeAsync(50));
   }
   /** Waits out a tap guard first. */

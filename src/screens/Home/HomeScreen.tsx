@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StatusBar, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Card } from '../../components/Card';
+import { usePreloading } from '../../components/deferComponent';
 import { EmptyState } from '../../components/EmptyState';
 import { PresetCard } from '../../components/PresetCard';
 import { Typography } from '../../components/Typography';
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const recentPresets = usePresets().presets.slice(0, RECENT_PRESET_COUNT);
+  usePreloading();
 
   return (
     <View style={styles.screen}>

@@ -9,6 +9,7 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import type { Role } from '../../../protocol/clientMessages';
 import { useSessionSwitch } from '../../components/dialogs/useSessionSwitch';
 import { useOpenSession } from '../../hooks/useOpenSession';
+import { useServices } from '../../hooks/useServices';
 import {
   useJoinProgress,
   useSessionCommands,
@@ -35,6 +36,7 @@ export function useJoinForm(): JoinForm {
   const { params } = useRoute<RouteProp<TabRoutes, 'Join'>>();
   const { joinSession, cancelJoin } = useSessionCommands();
   const { joinStatus, isHostAbsent } = useJoinProgress();
+  const { scheduler } = useServices();
   const snapshot = useSessionSnapshot();
   const storedSessions = useStoredSessions();
   const openSession = useOpenSession();
@@ -59,14 +61,15 @@ export function useJoinForm(): JoinForm {
   const stopJoin = useCallback(() => {
     cancelJoin();
     setRequestedCode(undefined);
-  }, [cancelJoin]);
-  useEffect(() => (isFocused ? stopJoin : undefined), [isFocused, stopJoin]);
-
-  // A link acts once. It leaves the address, so that going back to this screen does not join again.
-  const followLink = useEffectEvent((code: string) => {
     navigation.setParams({ code: undefined });
-    startJoin(code);
-  });
+  }, [cancelJoin, navigation]);
+  useEffect(
+    () => navigation.addListener('blur', stopJoin),
+    [navigation, stopJoin],
+  );
+  useEffect(() => () => cancelJoin(), [cancelJoin]);
+
+  const followLink = useEffectEvent(startJoin);
   useEffect(() => {
     if (isFocused && params?.code) {
       followLink(params.code);
@@ -83,10 +86,13 @@ export function useJoinForm(): JoinForm {
   const sessionId =
     joinedId ?? (isHostAbsent ? findStoredId('host') : undefined);
   useEffect(() => {
-    if (sessionId) {
-      openSession(sessionId);
+    if (!sessionId) {
+      return undefined;
     }
-  }, [openSession, sessionId]);
+    // The link leaves the browser's history first, so that Back does not follow it again.
+    navigation.setParams({ code: undefined });
+    return scheduler.setTimer(() => openSession(sessionId), 0);
+  }, [navigation, openSession, scheduler, sessionId]);
 
   const storedCopyId = isHostAbsent ? findStoredId('guest') : undefined;
   return {

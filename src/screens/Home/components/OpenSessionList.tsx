@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ConfirmDialog } from '../../../components/dialogs/ConfirmDialog';
 import { useSessionSwitch } from '../../../components/dialogs/useSessionSwitch';
 import { ModeCard } from '../../../components/ModeCard';
@@ -15,6 +15,7 @@ import { isCounted } from '../../../session/lapTable';
 import { isCodeClaimed } from '../../../session/session';
 import {
   getRecordHostMs,
+  isRecordExpired,
   type SessionRecord,
 } from '../../../session/sessionRecord';
 import { describeProgress, describeSetup } from '../../../text/descriptions';
@@ -72,7 +73,18 @@ function OpenSessionCard({ record }: { record: SessionRecord }): ReactNode {
 }
 
 export function OpenSessionList(): ReactNode {
+  const { timeSource } = useServices();
+  const { discardSession } = useSessionCommands();
   const records = useStoredSessions();
+  const expiredId = records.find(record =>
+    isRecordExpired(record, timeSource.readWallMs()),
+  )?.id;
+  useEffect(() => {
+    if (expiredId) {
+      void discardSession(expiredId);
+    }
+  }, [discardSession, expiredId]);
+
   return (
     records.length > 0 && (
       <HomeSection title="Still open">

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { MAX_LAP_COUNT } from '../../../../protocol/limits';
 import {
   deferComponent,
-  preloadDeferredComponents,
+  usePreloading,
 } from '../../../components/deferComponent';
 import { TapGuard } from '../../../components/TapGuard';
 import { showToast } from '../../../components/toasts/showToast';
@@ -33,9 +33,7 @@ export function ActiveSession({
     (settings.keepAwake || isFullScreen) && snapshot.access !== 'inactive';
   const isAtLapLimit = snapshot.state.run.laps.length >= MAX_LAP_COUNT;
 
-  useEffect(() => {
-    requestAnimationFrame(preloadDeferredComponents);
-  }, []);
+  usePreloading();
   useEffect(
     () => (shouldStayAwake ? wakeLock.acquire(setNeedsWakeTap) : undefined),
     [shouldStayAwake, wakeLock],

@@ -61,63 +61,65 @@ export function StandardView({
     <PhaseControls {...viewProps} />
   );
 
+  const page = (
+    <View
+      style={[
+        styles.page,
+        spacing,
+        !isShort && styles.roomyPage,
+        hasTwoColumns && styles.widePage,
+      ]}
+    >
+      <SessionHeader snapshot={snapshot}>
+        {hasSingleHeader && statusRow}
+      </SessionHeader>
+      {!hasSingleHeader && !isScrolling && statusRow}
+      <View style={styles.columns}>
+        {hasTwoColumns && (
+          <View style={[styles.fill, spacing]}>
+            {timer}
+            {!needsFullHeightRing && controls}
+          </View>
+        )}
+        <View
+          style={[styles.fill, spacing, hasTwoColumns && styles.sideColumn]}
+        >
+          {isCountUp ? (
+            <>
+              {!hasTwoColumns && timer}
+              <View style={[styles.clipped, spacing]}>
+                {notices}
+                <DeferredLapPanel {...viewProps} />
+              </View>
+            </>
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              style={styles.scroller}
+              contentContainerStyle={[styles.scrollContent, spacing]}
+            >
+              {!isScrolling && notices}
+              {!hasTwoColumns && timer}
+              {isScrolling && notices}
+              <PhaseDetails {...viewProps} isTall={hasTwoColumns && isTall} />
+            </ScrollView>
+          )}
+          {(!hasTwoColumns || needsFullHeightRing) && controls}
+        </View>
+      </View>
+      {!hasSingleHeader && isScrolling && statusRow}
+    </View>
+  );
+
   return (
     <SafeAreaView style={styles.fill}>
-      <ScrollView
-        scrollEnabled={isScrolling}
-        contentContainerStyle={isScrolling ? styles.scrollingPage : styles.fill}
-      >
-        <View
-          style={[
-            styles.page,
-            spacing,
-            !isShort && styles.roomyPage,
-            hasTwoColumns && styles.widePage,
-          ]}
-        >
-          <SessionHeader snapshot={snapshot}>
-            {hasSingleHeader && statusRow}
-          </SessionHeader>
-          {!hasSingleHeader && !isScrolling && statusRow}
-          <View style={styles.columns}>
-            {hasTwoColumns && (
-              <View style={[styles.fill, spacing]}>
-                {timer}
-                {!needsFullHeightRing && controls}
-              </View>
-            )}
-            <View
-              style={[styles.fill, spacing, hasTwoColumns && styles.sideColumn]}
-            >
-              {isCountUp ? (
-                <>
-                  {!hasTwoColumns && timer}
-                  <View style={[styles.clipped, spacing]}>
-                    {notices}
-                    <DeferredLapPanel {...viewProps} />
-                  </View>
-                </>
-              ) : (
-                <ScrollView
-                  tabIndex={0}
-                  style={styles.scroller}
-                  contentContainerStyle={[styles.scrollContent, spacing]}
-                >
-                  {!isScrolling && notices}
-                  {!hasTwoColumns && timer}
-                  {isScrolling && notices}
-                  <PhaseDetails
-                    {...viewProps}
-                    isTall={hasTwoColumns && isTall}
-                  />
-                </ScrollView>
-              )}
-              {(!hasTwoColumns || needsFullHeightRing) && controls}
-            </View>
-          </View>
-          {!hasSingleHeader && isScrolling && statusRow}
-        </View>
-      </ScrollView>
+      {isScrolling ? (
+        <ScrollView contentContainerStyle={styles.scrollingPage}>
+          {page}
+        </ScrollView>
+      ) : (
+        page
+      )}
     </SafeAreaView>
   );
 }
