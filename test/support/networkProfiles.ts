@@ -1,4 +1,4 @@
-import type { Random } from './seededRandom';
+import { drawExponential, drawNormal, type Random } from './seededRandom';
 import type { Timeline } from './virtualTime';
 
 /** The one-way delay between a device and the relay. */
@@ -9,10 +9,14 @@ export interface NetworkProfile {
   lognormalSigma?: number;
   spike?: { probability: number; minMs: number; maxMs: number };
   extraUplinkMs?: number;
+  /** Any other part of the delay of a frame that leaves at `sentMs` on the timeline. */
+  drawExtraMs?(direction: Direction, sentMs: number, random: Random): number;
   /** Unlimited unless set. Frames then queue by their size. */
   uplinkKbitPerSecond?: number;
   downlinkKbitPerSecond?: number;
 }
+
+const SWELL_PERIODS_MS = { uplink: 44_000, downlink: 69_000 };
 
 const wifi = {
   baseMs: 8,
@@ -22,6 +26,7 @@ const wifi = {
 
 export const NETWORK_PROFILES = {
   lan: { baseMs: 1, meanJitterMs: 1 },
+  goodWifi: { baseMs: 8, meanJitterMs: 3 },
   wifi,
   cellular: {
     baseMs: 30,
@@ -29,6 +34,40 @@ export const NETWORK_PROFILES = {
     spike: { probability: 0.05, minMs: 200, maxMs: 800 },
   },
   uneven: { ...wifi, extraUplinkMs: 40 },
+  normal: {
+    baseMs: 40,
+    meanJitterMs: 0,
+    drawExtraMs: (_direction, _sentMs, random) => 8 * drawNormal(random),
+  },
+  /** An upload fills the uplink's buffer for 90 s in every 180. */
+  queue: {
+    baseMs: 8,
+    meanJitterMs: 12,
+    drawExtraMs: (direction, sentMs, random) =>
+      direction === 'uplink' && sentMs % 180_000 >= 90_000
+        ? 150 + 150 * random()
+        : 0,
+  },
+  /** The uplink sends only in a slot that comes every 20 ms. */
+  grants: {
+    baseMs: 12,
+    meanJitterMs: 0,
+    extraUplinkMs: 8,
+    drawExtraMs: (direction, sentMs) =>
+      direction === 'uplink' ? 20 - (sentMs % 20) : 0,
+  },
+  swell: {
+    baseMs: 45,
+    meanJitterMs: 6,
+    drawExtraMs: (direction, sentMs) =>
+      25 * Math.sin((2 * Math.PI * sentMs) / SWELL_PERIODS_MS[direction]),
+  },
+  /** The route changes to a longer one after 10 minutes. */
+  route: {
+    baseMs: 8,
+    meanJitterMs: 12,
+    drawExtraMs: (_direction, sentMs) => (sentMs >= 600_000 ? 37 : 0),
+  },
 } satisfies Record<string, NetworkProfile>;
 
 export type Direction = 'uplink' | 'downlink';
@@ -38,17 +77,15 @@ function drawJitter(
   random: Random,
   lognormalSigma: number | undefined,
 ): number {
-  const exponential = -Math.log(1 - random());
-  if (lognormalSigma === undefined) {
-    return exponential;
-  }
-  const normal = Math.sqrt(2 * exponential) * Math.cos(2 * Math.PI * random());
-  return Math.exp(lognormalSigma * normal - lognormalSigma ** 2 / 2);
+  return lognormalSigma === undefined
+    ? drawExponential(random)
+    : Math.exp(lognormalSigma * drawNormal(random) - lognormalSigma ** 2 / 2);
 }
 
 function drawDelayMs(
   profile: NetworkProfile,
   direction: Direction,
+  sentMs: number,
   random: Random,
 ): number {
   const {
@@ -66,7 +103,8 @@ function drawDelayMs(
     baseMs +
     meanJitterMs * drawJitter(random, lognormalSigma) +
     spikeMs +
-    (direction === 'uplink' ? extraUplinkMs : 0)
+    (direction === 'uplink' ? extraUplinkMs : 0) +
+    (profile.drawExtraMs?.(direction, sentMs, random) ?? 0)
   );
 }
 
@@ -88,7 +126,7 @@ export function createDelayLine(
     lastSentMs = Math.max(lastSentMs, nowMs) + (8 * byteCount) / bitsPerMs;
     lastDueMs = Math.max(
       lastDueMs,
-      lastSentMs + drawDelayMs(profile, direction, random),
+      lastSentMs + drawDelayMs(profile, direction, lastSentMs, random),
     );
     queue.push(deliver);
     timeline.setTimer(() => queue.shift()?.(), lastDueMs - nowMs);

@@ -13,3 +13,15 @@ export function createSeededRandom(seed: number): Random {
 export function drawSymmetric(random: Random, magnitude: number): number {
   return (2 * random() - 1) * magnitude;
 }
+
+/** Exponential with a mean of 1. */
+export function drawExponential(random: Random): number {
+  return -Math.log(1 - random());
+}
+
+/** Normal with a mean of 0 and a standard deviation of 1. */
+export function drawNormal(random: Random): number {
+  return (
+    Math.sqrt(2 * drawExponential(random)) * Math.cos(2 * Math.PI * random())
+  );
+}
