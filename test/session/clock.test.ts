@@ -1,6 +1,7 @@
 import { NETWORK_PROFILES } from '../support/networkProfiles';
 import { createCountdown, STOPWATCH } from '../support/setups';
 import { Simulation } from '../support/simulation';
+import { measureStoredLapErrorMs } from '../support/storedLapError';
 import { startPair } from './startPair';
 
 test('the first frame after 3 minutes of sleep at 02:00 reads 05:00', async () => {
@@ -67,7 +68,7 @@ describe.each(['host', 'guest'])(
   },
 );
 
-test('a sleep of under 2 s in the background is credited', async () => {
+test('a sleep of under 2 s in the background is counted', async () => {
   const { simulation, host } = await startPair(STOPWATCH);
   host.platform.setForeground(false);
   await simulation.sleepDevice(host, 900);
@@ -169,4 +170,120 @@ test('a clock set back while the host is closed does not freeze the resumed time
   await host.resumeSession();
   await simulation.advanceTime(5000);
   expect(host.getElapsedMs()).toBeCloseTo(5000, -1);
+});
+
+test.each(['host', 'guest'])(
+  'a %s sends at most 33 probes a minute in steady state',
+  async role => {
+    const { simulation, [role]: device } = await startPair(STOPWATCH);
+    const { link } = device.platform;
+    await simulation.advanceTime(5 * 60_000);
+    link.sentFrames.length = 0;
+    await simulation.advanceTime(5 * 60_000);
+    expect(
+      link.countSentMessages('ping') + link.countSentMessages('heartbeat'),
+    ).toBeLessThanOrEqual(5 * 33);
+  },
+);
+
+test.each(['a relay restart', 'a host reload'])(
+  'a lap tapped on cellular within 4 s of %s is stored within 10 ms at p95',
+  async disruption => {
+    const errorsMs = [];
+    for (let seed = 1; seed <= 20; seed++) {
+      errorsMs.push(await measureStoredLapErrorMs(disruption, seed));
+    }
+    expect(
+      errorsMs.filter(errorMs => errorMs <= 10).length,
+    ).toBeGreaterThanOrEqual(19);
+  },
+);
+
+test.each([
+  ['a relay restart', ({ simulation }) => simulation.hub.restartRelay()],
+  ['a host reload', ({ host }) => host.reloadApp()],
+  ['a reconnect', ({ guest }) => guest.platform.link.disconnect()],
+])(
+  'slow round trips after %s do not move the displayed time',
+  async (_, disrupt) => {
+    const pair = await startPair(STOPWATCH);
+    const { simulation, host, guest } = pair;
+    guest.platform.link.profile = {
+      ...NETWORK_PROFILES.lan,
+      extraUplinkMs: 400,
+    };
+    await disrupt(pair);
+    for (let sampleIndex = 0; sampleIndex < 100; sampleIndex++) {
+      await simulation.advanceTime(100);
+      expect(guest.getHostNowMs()).toBeCloseTo(host.getHostNowMs(), -1);
+    }
+  },
+);
+
+test('a guest follows a host whose clock went forward while its app was closed', async () => {
+  const { simulation, host, guest } = await startPair(STOPWATCH);
+  await host.killApp();
+  host.platform.clock.stepWallClock(700);
+  await host.resumeSession();
+  await simulation.advanceTime(1000);
+  expect(guest.getElapsedMs()).toBeCloseTo(host.getElapsedMs(), -1);
+});
+
+describe('when a clock goes forward 1 h during a dropout', () => {
+  async function stepHostClockOffline(dropoutMs, seed) {
+    const pair = await startPair(createCountdown(600_000), {
+      seed,
+      profile: NETWORK_PROFILES.cellular,
+    });
+    const { link, clock } = pair.host.platform;
+    await pair.simulation.advanceTime(5500);
+    link.goOffline();
+    clock.stepWallClock(3_600_000);
+    await pair.simulation.advanceTime(dropoutMs);
+    link.isOnline = true;
+    await pair.simulation.advanceTime(35_000 - dropoutMs);
+    return [pair.host, pair.guest];
+  }
+
+  test.each([1, 2, 3, 4, 5])(
+    "the host's countdown finishes for nobody if it lasts 2 s (seed %d)",
+    async seed => {
+      for (const device of await stepHostClockOffline(2000, seed)) {
+        expect(device.readDisplay()).toBe('09:20');
+        expect(device.listNotices('cue')).toEqual([]);
+        expect(await device.loadResults()).toEqual([]);
+      }
+    },
+  );
+
+  test("the host's countdown runs again after a dropout of 20 s", async () => {
+    const devices = await stepHostClockOffline(20_000, 1);
+    expect(devices.map(device => device.readDisplay())).toEqual([
+      '09:20',
+      '09:20',
+    ]);
+  });
+
+  test.each([1, 2, 3, 4, 5])(
+    "a guest's laps are right after reconnecting (seed %d)",
+    async seed => {
+      const { simulation, host, guest } = await startPair(STOPWATCH, {
+        seed,
+        profile: NETWORK_PROFILES.cellular,
+      });
+      await simulation.advanceTime(5000);
+      guest.platform.link.goOffline();
+      guest.tapControl('lap');
+      guest.platform.clock.stepWallClock(3_600_000);
+      for (const delayMs of [1000, 14_000]) {
+        await simulation.advanceTime(delayMs);
+        guest.tapControl('lap');
+      }
+      guest.platform.link.isOnline = true;
+      await simulation.advanceTime(15_000);
+      expect(host.state.laps.map(({ totalMs }) => totalMs)).toEqual(
+        [5000, 6000, 20_000].map(totalMs => expect.closeTo(totalMs, -1)),
+      );
+    },
+  );
 });

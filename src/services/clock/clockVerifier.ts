@@ -4,7 +4,7 @@ import {
   findFalseAdjustments,
   isClockVerified,
 } from '../../timer/clock/deviceClock';
-import { MAX_DRIFT_RATE } from '../../timer/clock/linkOffset';
+import { MAX_DRIFT_RATE } from '../../timer/clock/linkSamples';
 import {
   readDeviceMs,
   type ChannelContext,

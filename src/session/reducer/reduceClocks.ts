@@ -16,12 +16,14 @@ import {
 } from '../../timer/clock/hostClock';
 import { retimeRun } from '../../timer/runLaps';
 import { retimeOutbox } from '../outbox';
-import { updateHostState, type Session } from '../session';
+import { getFinishHostMs, updateHostState, type Session } from '../session';
 import { updateState } from '../sharedState';
 import type { SessionEventOf } from './sessionEvent';
 
 /** The relay usually answers well within this. A dead socket must not delay an alarm for longer. */
 const CLOCK_CHECK_TIMEOUT_MS = 900;
+/** An adjustment that skips the finish makes the alarm late in any case, so its check can wait for a new socket. */
+const SKIPPED_FINISH_TIMEOUT_MS = 8000;
 
 /** Applies a sleep, or a step of the wall clock, before the event that reveals it. */
 export function observeClocks(
@@ -62,7 +64,11 @@ export function reduceClockVerified(
   return updateHostState(retimeOutbox(verifiedSession, correctHostMs), state =>
     updateState(state, {
       clockEpoch: state.clockEpoch + 1,
-      run: retimeRun(state.run, correctHostMs),
+      run: {
+        ...retimeRun(state.run, correctHostMs),
+        // A finish that is still due on the corrected clock is committed again at once.
+        isFinished: state.run.isFinished && falseAdjustments.length === 0,
+      },
       previousRun:
         state.previousRun && retimeRun(state.previousRun, correctHostMs),
     }),
@@ -85,11 +91,27 @@ export function reduceClockEstimated(
   );
 }
 
+/** The device time at which `adjustment` is trusted without the relay's answer. */
+function getCheckDeadlineMs(
+  session: Session,
+  { fromDeviceMs, amountMs }: ClockAdjustment,
+): number {
+  const { connection, hostClock } = session;
+  const toDeviceMs = fromDeviceMs + amountMs;
+  const skipsFinish =
+    convertToHostMs(hostClock, toDeviceMs) >= getFinishHostMs(session);
+  if (skipsFinish && connection !== 'offline') {
+    return toDeviceMs + SKIPPED_FINISH_TIMEOUT_MS;
+  }
+  return connection === 'live'
+    ? toDeviceMs + CLOCK_CHECK_TIMEOUT_MS
+    : -Infinity;
+}
+
 export function updateTimeouts(session: Session, monotonicMs: number): Session {
   const {
     deviceClock,
     hostClock,
-    connection,
     lifecycle,
     isStateIncomplete,
     hostDeadlineMs,
@@ -107,12 +129,9 @@ export function updateTimeouts(session: Session, monotonicMs: number): Session {
     };
   }
   const deviceMs = getDeviceMs(deviceClock, monotonicMs);
-  const isClockTrusted =
-    connection !== 'live' ||
-    deviceClock.unverifiedAdjustments.every(
-      ({ fromDeviceMs, amountMs }) =>
-        deviceMs - fromDeviceMs - amountMs >= CLOCK_CHECK_TIMEOUT_MS,
-    );
+  const isClockTrusted = deviceClock.unverifiedAdjustments.every(
+    adjustment => deviceMs >= getCheckDeadlineMs(session, adjustment),
+  );
   const isHostOverdue = deviceMs >= (hostDeadlineMs ?? Infinity);
   return isClockTrusted === session.isClockTrusted &&
     isHostOverdue === session.isHostOverdue

@@ -1,6 +1,7 @@
 /** The host's time as one device knows it: its own clock plus an offset estimate. */
 import { getDeviceMs, type DeviceClock } from './deviceClock';
-import { getOffsetMs, type OffsetEstimate } from './offsetEstimate';
+import { getOffsetMs } from './linkSamples';
+import type { OffsetEstimate } from './offsetEstimate';
 import {
   easeResidual,
   MAX_EASED_CORRECTION_MS,

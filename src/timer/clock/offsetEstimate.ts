@@ -1,158 +1,117 @@
-/** Estimates the host's clock minus a guest's clock from ping round trips. */
+/** Estimates the host's clock minus a guest's clock from round trips. */
+import { fitLinkOffset } from './linkOffset';
 import {
-  fitLinkOffset,
   getGuaranteedRange,
+  getMidpointMs,
+  getOffsetMs,
+  getWidthMs,
   MAX_DRIFT_RATE,
-  type LinkOffset,
-  type OffsetBounds,
+  QUANTIZATION_MS,
+  type LinkSample,
+  type OffsetLine,
   type OffsetRange,
-} from './linkOffset';
+} from './linkSamples';
+import { clampValue } from './statistics';
 
 export const PINGS_PER_BURST = 5;
-const HISTORY_DURATION_MS = 15 * 60 * 1000;
-const MAX_SAMPLE_COUNT = 300;
-/** Allows for two clocks that are each truncated to 1 ms. */
-const QUANTIZATION_MS = 2;
 
-export interface ClockSample {
-  sentDeviceMs: number;
-  hostMs: number;
-  receivedDeviceMs: number;
-  /** The relay's clock as the ping and the pong passed. Null if the host echoed none. */
-  relayStamps: { pingMs: number; pongMs: number } | null;
-  /** The host's own estimate of its clock minus the relay's. */
-  hostLink?: LinkOffset;
-  /** Changes when the relay's or the host's clock restarts. */
-  timelineId: string;
+export interface ClockSamples {
+  /** The host's clock minus the guest's, from each pong. */
+  path: readonly LinkSample[];
+  /** The relay's clock minus the guest's, from pongs and probes. */
+  guestLink: readonly LinkSample[];
+  /** The host's clock minus the relay's. Empty if the host echoes no relay timestamps. */
+  hostLink: readonly LinkSample[];
+  /** The host's own fit of its link, which has more samples than `hostLink`. */
+  reportedHostLink: OffsetLine | null;
 }
 
-export interface OffsetEstimate {
-  referenceDeviceMs: number;
-  offsetMs: number;
-  /** Change of the offset per millisecond. */
-  rate: number;
+export interface OffsetEstimate extends OffsetLine {
   /** The true offset at the reference time is within this distance of `offsetMs`. */
   boundMs: number;
 }
 
-/** Splits the stamped round trips into two links: guest to relay, and relay to host. */
-function splitIntoLinks(
-  samples: readonly ClockSample[],
-  nowDeviceMs: number,
-): [OffsetBounds[], OffsetBounds[]] {
-  const guestLink: OffsetBounds[] = [];
-  const hostLink: OffsetBounds[] = [];
-  for (const {
-    sentDeviceMs,
-    hostMs,
-    receivedDeviceMs,
-    relayStamps,
-  } of samples) {
-    if (relayStamps) {
-      const { pingMs, pongMs } = relayStamps;
-      const ageMs = nowDeviceMs - (sentDeviceMs + receivedDeviceMs) / 2;
-      guestLink.push({
-        ageMs,
-        lowerMs: pongMs - receivedDeviceMs,
-        upperMs: pingMs - sentDeviceMs,
-      });
-      hostLink.push({
-        ageMs,
-        lowerMs: hostMs - pongMs,
-        upperMs: hostMs - pingMs,
-      });
-    }
-  }
-  return [guestLink, hostLink];
-}
-
-/** Drops expired samples, and the whole history if `sample` contradicts it. */
-export function addClockSample(
-  history: readonly ClockSample[],
-  sample: ClockSample,
-): ClockSample[] {
-  const nowDeviceMs = sample.receivedDeviceMs;
-  const samples = [...history, sample]
-    .filter(({ timelineId }) => timelineId === sample.timelineId)
-    .filter(
-      ({ receivedDeviceMs }) =>
-        nowDeviceMs - receivedDeviceMs <= HISTORY_DURATION_MS,
-    )
-    .slice(-MAX_SAMPLE_COUNT);
-  const isConsistent = splitIntoLinks(samples, nowDeviceMs)
-    .map(getGuaranteedRange)
-    .every(({ lowerMs, upperMs }) => lowerMs <= upperMs + QUANTIZATION_MS);
-  return isConsistent ? samples : [sample];
-}
-
-function getRoundTripMs(sample: ClockSample): number {
-  return sample.receivedDeviceMs - sample.sentDeviceMs;
-}
+/** A line and the range that contains the true offset at its reference time. */
+export type BoundedOffset = OffsetLine & OffsetRange;
 
 /** The base formula: hostTime - (t0 + t1) / 2, from the last burst's smallest round trip. */
 export function estimateBaseOffset(
-  samples: readonly ClockSample[],
-): OffsetEstimate {
-  const fastestSample = samples
+  pathSamples: readonly LinkSample[],
+): OffsetLine {
+  const fastestSample = pathSamples
     .slice(-PINGS_PER_BURST)
     .reduce((best, sample) =>
-      getRoundTripMs(sample) < getRoundTripMs(best) ? sample : best,
+      getWidthMs(sample) < getWidthMs(best) ? sample : best,
     );
-  const referenceDeviceMs =
-    (fastestSample.sentDeviceMs + fastestSample.receivedDeviceMs) / 2;
   return {
-    referenceDeviceMs,
-    offsetMs: fastestSample.hostMs - referenceDeviceMs,
+    referenceDeviceMs: fastestSample.deviceMs,
+    offsetMs: getMidpointMs(fastestSample),
     rate: 0,
-    boundMs: getRoundTripMs(fastestSample) / 2 + QUANTIZATION_MS,
   };
 }
 
-function constrainToRange(
-  { offsetMs, rate }: LinkOffset,
-  samples: readonly OffsetBounds[],
-): LinkOffset & OffsetRange {
-  const { lowerMs, upperMs } = getGuaranteedRange(samples);
+function constrainToSamples(
+  line: OffsetLine,
+  samples: readonly LinkSample[],
+  nowDeviceMs: number,
+): BoundedOffset {
+  const { lowerMs, upperMs } = getGuaranteedRange(samples, nowDeviceMs);
   return {
-    offsetMs: Math.min(Math.max(offsetMs, lowerMs), upperMs),
-    rate,
+    referenceDeviceMs: nowDeviceMs,
+    offsetMs: clampValue(getOffsetMs(line, nowDeviceMs), lowerMs, upperMs),
+    rate: line.rate,
     lowerMs,
     upperMs,
   };
 }
 
-/** Refines the base formula by fitting each link alone. `samples` must not be empty. */
+/** Refines the base formula by fitting each link alone. `samples` must hold a pong. */
 export function estimateOffset(
-  samples: readonly ClockSample[],
+  { path, guestLink, hostLink, reportedHostLink }: ClockSamples,
   nowDeviceMs: number,
-): OffsetEstimate {
-  if (samples.length === 1 || samples.some(({ relayStamps }) => !relayStamps)) {
-    return estimateBaseOffset(samples);
+): BoundedOffset {
+  if (hostLink.length === 0) {
+    return constrainToSamples(estimateBaseOffset(path), path, nowDeviceMs);
   }
-  const [guestSamples, hostSamples] = splitIntoLinks(samples, nowDeviceMs);
-  const guestLink = constrainToRange(fitLinkOffset(guestSamples), guestSamples);
-  // Many guests' pings queue on the host's link, so the host's own estimate is the better one.
-  const hostLink = constrainToRange(
-    samples[samples.length - 1]?.hostLink ?? fitLinkOffset(hostSamples),
-    hostSamples,
+  const guest = constrainToSamples(
+    fitLinkOffset(guestLink, nowDeviceMs),
+    guestLink,
+    nowDeviceMs,
   );
-
-  const offsetMs = guestLink.offsetMs + hostLink.offsetMs;
-  const rate = guestLink.rate + hostLink.rate;
-  const lowerMs = guestLink.lowerMs + hostLink.lowerMs;
-  const upperMs = guestLink.upperMs + hostLink.upperMs;
-  const boundMs =
-    Math.max(offsetMs - lowerMs, upperMs - offsetMs, 0) + QUANTIZATION_MS;
-  return { referenceDeviceMs: nowDeviceMs, offsetMs, rate, boundMs };
+  const host = constrainToSamples(
+    reportedHostLink ?? fitLinkOffset(hostLink, nowDeviceMs),
+    hostLink,
+    nowDeviceMs,
+  );
+  return {
+    referenceDeviceMs: nowDeviceMs,
+    offsetMs: guest.offsetMs + host.offsetMs,
+    rate: guest.rate + host.rate,
+    lowerMs: guest.lowerMs + host.lowerMs,
+    upperMs: guest.upperMs + host.upperMs,
+  };
 }
 
-export function getOffsetMs(
-  estimate: OffsetEstimate,
-  deviceMs: number,
-): number {
-  return (
-    estimate.offsetMs + estimate.rate * (deviceMs - estimate.referenceDeviceMs)
-  );
+/** The number of round trips that cover the whole path. */
+export function countSamples({
+  path,
+  guestLink,
+  hostLink,
+}: ClockSamples): number {
+  return hostLink.length === 0
+    ? path.length
+    : Math.min(guestLink.length, hostLink.length);
+}
+
+/** `line` as an estimate, with the bound that the range of `latest` gives it. */
+export function createEstimate(
+  line: OffsetLine,
+  { referenceDeviceMs, lowerMs, upperMs }: BoundedOffset,
+): OffsetEstimate {
+  const offsetMs = getOffsetMs(line, referenceDeviceMs);
+  const boundMs =
+    Math.max(offsetMs - lowerMs, upperMs - offsetMs, 0) + QUANTIZATION_MS;
+  return { referenceDeviceMs, offsetMs, rate: line.rate, boundMs };
 }
 
 /** The bound widens with the time since the last sample. */
