@@ -199,6 +199,22 @@ test.each(['a relay restart', 'a host reload'])(
   },
 );
 
+test('a Pause at the first frame of a cellular guest is stored within 25 ms', async () => {
+  for (let seed = 1; seed <= 20; seed++) {
+    const simulation = new Simulation({
+      seed,
+      profile: NETWORK_PROFILES.cellular,
+    });
+    const host = await simulation.createHost(STOPWATCH);
+    host.tapControl('start');
+    const guest = await simulation.createGuest(host);
+    const expectedMs = host.getElapsedMs();
+    guest.tapControl('pause');
+    await simulation.advanceTime(5000);
+    expect(Math.abs(host.getElapsedMs() - expectedMs)).toBeLessThan(25);
+  }
+});
+
 test.each([
   ['a relay restart', ({ simulation }) => simulation.hub.restartRelay()],
   ['a host reload', ({ host }) => host.reloadApp()],

@@ -5,16 +5,16 @@ import { fitMidpoints } from './midpointFit';
 import { getSquaredBias, getSum } from './statistics';
 
 const SUBSET_COUNT = 5;
+/** With fewer samples, a few slow round trips decide both variances. */
+const MIN_BLENDED_SAMPLE_COUNT = 36;
 
 /** The mean squared distance from `envelope` to the same fit of interleaved subsets. */
 function getSubsetVariance(
   samples: readonly LinkSample[],
   { referenceDeviceMs, offsetMs }: OffsetLine,
 ): number {
-  const subsets = Array.from(
-    { length: Math.min(SUBSET_COUNT, samples.length) },
-    (_, subsetIndex) =>
-      samples.filter((_sample, index) => index % SUBSET_COUNT === subsetIndex),
+  const subsets = Array.from({ length: SUBSET_COUNT }, (_, subsetIndex) =>
+    samples.filter((_sample, index) => index % SUBSET_COUNT === subsetIndex),
   );
   return (
     getSum(
@@ -34,6 +34,9 @@ export function fitLinkOffset(
   referenceDeviceMs: number,
 ): OffsetLine {
   const envelope = fitEnvelope(samples, referenceDeviceMs);
+  if (samples.length < MIN_BLENDED_SAMPLE_COUNT) {
+    return envelope;
+  }
   const midpoints = fitMidpoints(samples, envelope);
   const differenceMs = midpoints.offsetMs - envelope.offsetMs;
 
