@@ -14,6 +14,8 @@ export interface RealtimeChannel {
   join(request: JoinRequest): void;
   /** Drops `message` unless the status is `live`. */
   send(message: ClientMessage): void;
+  /** Shortens the wait for the next message, after which the socket is replaced. */
+  expectReply(): void;
   onMessage(listener: (message: RelayMessage) => void): Cancel;
   onStatus(listener: (status: ConnectionStatus) => void): Cancel;
   leave(): void;

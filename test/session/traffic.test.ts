@@ -105,3 +105,12 @@ test('a guest that asks for the state 20 times a second does not delay a Pause',
   await simulation.advanceTime(100);
   expect(guest.getStatus()).toBe('paused');
 });
+
+test('a guest keeps its socket when its clock probes go unanswered for 5 s', async () => {
+  const { simulation, guest } = await startLongRun(0);
+  guest.platform.link.shouldDropFrame = () => true;
+  await simulation.advanceTime(5000);
+  guest.platform.link.shouldDropFrame = () => false;
+  await simulation.advanceTime(10_000);
+  expect(guest.platform.link.countSentMessages('join')).toBe(1);
+});

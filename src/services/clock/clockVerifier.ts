@@ -58,6 +58,8 @@ export class ClockVerifier implements SessionEffect {
   private sendProbe(): void {
     this.probeSentMs = readDeviceMs(this.context);
     this.context.channel.send({ type: 'heartbeat', t0: this.probeSentMs });
+    // The socket may have died during the sleep without closing.
+    this.context.channel.expectReply();
   }
 
   private addBaselineSample(relayMs: number): void {

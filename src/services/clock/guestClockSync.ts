@@ -123,12 +123,9 @@ export class GuestClockSync implements SessionEffect {
     this.relayProber.setRunning(false);
   }
 
-  /** A probe must not wait behind a whole state on a slow link, because the channel takes a late reply for a dead socket. */
   private updateProbing(): void {
     this.relayProber.setRunning(
-      this.timelineId !== null &&
-        this.hostLinkSamples.length > 0 &&
-        !this.context.getSession().isStateIncomplete,
+      this.timelineId !== null && this.hostLinkSamples.length > 0,
     );
   }
 

@@ -21,7 +21,7 @@ import { RestartableTimer } from '../../primitives/restartableTimer';
 
 const CONNECT_TIMEOUT_MS = 7000;
 const SILENCE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
-const HEARTBEAT_REPLY_TIMEOUT_MS = 4000;
+const REPLY_TIMEOUT_MS = 4000;
 const OFFLINE_DELAY_MS = 10_000;
 const MIN_RETRY_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = 4000;
@@ -79,17 +79,15 @@ export class SocketChannel implements RealtimeChannel {
   }
 
   send(message: ClientMessage): void {
-    if (this.status !== 'live' || !this.socket) {
-      return;
+    if (this.status === 'live') {
+      this.socket?.send(JSON.stringify(message));
     }
-    this.socket.send(JSON.stringify(message));
-    if (message.type === 'heartbeat') {
-      // A reply is due, which can only bring the deadline forward.
+  }
+
+  expectReply(): void {
+    if (this.status === 'live') {
       this.startWatchdog(
-        Math.min(
-          HEARTBEAT_REPLY_TIMEOUT_MS,
-          this.silenceDeadlineMs - this.getNowMs(),
-        ),
+        Math.min(REPLY_TIMEOUT_MS, this.silenceDeadlineMs - this.getNowMs()),
       );
     }
   }
