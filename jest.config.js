@@ -59,6 +59,7 @@ function createPhoneProject(directories, platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     createNodeProject('node', ['unit', 'backend', 'session'], 'browser'),
     createNodeProject('ios session', ['session'], 'ios'),

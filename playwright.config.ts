@@ -1,6 +1,21 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/support/chromium';
 
+/**
+ * Each context otherwise renders address bar popups, a sixth of the suite's CPU time.
+ * The flag replaces Playwright's own list, so the others repeat its entries.
+ */
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'HttpsUpgrades',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  'AimEnabled',
+  'PaintHolding',
+];
+
 export default defineConfig({
   projects: [
     { name: 'behaviour', testDir: 'test/browser' },
@@ -23,6 +38,7 @@ export default defineConfig({
       args: [
         '--host-resolver-rules=MAP lan.test 127.0.0.1',
         '--no-proxy-server',
+        `--disable-features=${DISABLED_FEATURES.join()}`,
       ],
     },
   },
