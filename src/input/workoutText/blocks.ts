@@ -4,7 +4,7 @@ import {
   type Block,
   type WorkoutItem,
 } from '../../../protocol/workout';
-import { isRest } from './kinds';
+import { compilePlan } from '../../timer/plan';
 import { NUMBER, parseNumber } from './numbers';
 import { LineError } from './problems';
 import type { Token } from './tokens';
@@ -37,14 +37,7 @@ export function createBlock(count: Token, items: WorkoutItem[]): Block {
   return { repeatCount: parseRepeatCount(count), items };
 }
 
-function getItemMs(item: WorkoutItem): number {
-  if (!isBlock(item)) {
-    return item.durationMs;
-  }
-  const skipped = item.skipsLastRest ? item.items.slice(-1).filter(isRest) : [];
-  return item.repeatCount * getTotalMs(item.items) - getTotalMs(skipped);
-}
-
 export function getTotalMs(items: readonly WorkoutItem[]): number {
-  return items.reduce((sum, item) => sum + getItemMs(item), 0);
+  return compilePlan({ mode: 'interval', config: { workout: [...items] } })
+    .totalMs;
 }

@@ -1,11 +1,10 @@
 /** Folds each count line and the lines that it repeats into one line that holds a block. */
+import { MAX_BLOCK_DEPTH } from '../../../protocol/limits';
 import { isBlock } from '../../../protocol/workout';
 import { canRepeat } from './blocks';
 import { findDirection, findLinesAbove, findLinesBelow } from './countScope';
-import { hasKind, isRecovery, isRest } from './kinds';
+import { isRest } from './kinds';
 import { listItems, rejectLine, type Line, type LineOfType } from './lines';
-
-const MAX_BLOCK_DEPTH = 2;
 
 /** The headings and problems of `count` and `body` stay in the result, to be reported. */
 function foldBlock(
@@ -114,26 +113,4 @@ export function resolveCounts(
     }
   });
   return resolved;
-}
-
-/**
- * Refuses a count whose next line may or may not repeat with it: "4 x 5 min hard" above
- * "2 min rest", or "3 x 30 s fast," with its open comma above any step.
- */
-export function rejectDetachedSteps(lines: readonly Line[]): Line[] {
-  return lines.map((line, index) => {
-    const block = listItems([line]).at(-1);
-    const [nextItem] = listItems([lines[index + 1]]);
-    const hasBrackets = /[x×] ?[([]|[)\]] ?[x×]/i.test(line.text);
-    if (!block || !isBlock(block) || hasBrackets) {
-      return line;
-    }
-    const repeatsOneStep =
-      block.items.length === 1 && !block.items.some(isBlock);
-    const hasTrailingSeparator = /(?:[,+/]|\bthen)$/i.test(line.text);
-    return (repeatsOneStep && isRecovery(nextItem)) ||
-      (hasTrailingSeparator && hasKind(nextItem, 'work', 'rest'))
-      ? rejectLine(line, 'inlineScope')
-      : line;
-  });
 }

@@ -7,6 +7,7 @@ export type LineContent =
   | { type: 'blank' }
   | { type: 'heading' }
   | { type: 'skip' }
+  | { type: 'total'; totalMs: number }
   | { type: 'problem'; cause: ProblemCause; value: string }
   | {
       type: 'count';
@@ -35,7 +36,7 @@ export type LineOfType<Type extends Line['type']> = Extract<
 >;
 
 export const TITLE_PATTERN =
-  /\b(?:workouts?|wod|session|challenge|routine|program(?:me)?|protocol|class|(?:mon|tues|wednes|thurs|fri|satur|sun)day)\b|^(?:duration|time|length)\b/i;
+  /\b(?:workouts?|wod|session|challenge|routine|program(?:me)?|protocol|training|class|(?:mon|tues|wednes|thurs|fri|satur|sun)day)\b|^(?:duration|time|length)\b/i;
 const SECTION_PATTERN =
   /\b(?:main|circuit|tabata|finisher|superset|(?:round|set|block|part|phase) (?:#?\d+|[a-d]|one|two|three|four|five))\b|^(?:the )?(?:intervals|exercises?|block)\b|\b(?:prep|pre|build|work|first|second|third|final)[ -]set\b/i;
 

@@ -1,8 +1,8 @@
 /** Joins a name on a line of its own to the times on the next line. */
 import { isBlock, listSteps } from '../../../protocol/workout';
 import { findSectionKind } from './kinds';
+import { joinLinePairs } from './lineBreaks';
 import { hasHeadingWord, listItems, type Line } from './lines';
-import { parseLine } from './parseLine';
 import { tokenize } from './tokens';
 
 function isBareDuration(line: Line | undefined): boolean {
@@ -36,11 +36,5 @@ export function joinNameLines(lines: readonly Line[]): Line[] {
   if (isName.lastIndexOf(true) === 0) {
     return [...lines];
   }
-  return lines.flatMap((line, index) => {
-    if (isName[index]) {
-      const text = `${line.text}: ${lines[index + 1]?.text}`;
-      return { ...parseLine(text, line.lineNumber), depth: line.depth };
-    }
-    return isName[index - 1] ? [] : line;
-  });
+  return joinLinePairs(lines, isName, ': ');
 }

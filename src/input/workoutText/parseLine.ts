@@ -10,13 +10,14 @@ import {
 } from './lines';
 import { removeMarkup, type PlainLine } from './markup';
 import { LineError } from './problems';
+import { isTotalOf, splitStatedTotal, type StatedTotal } from './statedTotals';
 import { findToken, joinTokens, tokenize, type Token } from './tokens';
 
 const SECTION_LABEL_PATTERN =
   /^(?:warm[ -]?up|(?:cool|warm)[ -]?down|main(?: set)?|workout|wu|cd|ms)(?: ?:| [-–—]) ?/i;
 /** Words that may surround a count, as in "Do the whole circuit 3 times". */
 const COUNT_FILLER_PATTERN =
-  /^(?:repeat|do|complete|perform|go|through|for|of|in|a|the|this|these|that|it|all|whole|entire|total|following|above|below|circuit|sequence|cycle|set|block|steps|exercises|moves|intervals?)$/i;
+  /^(?:repeat|do|complete|perform|go|through|for|of|in|a|the|this|these|that|it|all|whole|entire|total|following|above|below|circuit|sequence|cycle|set|block|steps|exercises|moves|intervals?|quality)$/i;
 
 function assertReadable(tokens: readonly Token[]): void {
   for (const { type, text } of tokens) {
@@ -53,6 +54,25 @@ function parseStepsLine(text: string, tokens: readonly Token[]): LineContent {
   };
 }
 
+function parseTotalLine(
+  line: PlainLine,
+  { precedingText, totalMs }: StatedTotal,
+): LineContent {
+  if (precedingText === '') {
+    return { type: 'total', totalMs };
+  }
+  const tokens = tokenize(precedingText);
+  const content =
+    findToken(tokens, 'duration') && parseStepsLine(precedingText, tokens);
+  if (content?.type !== 'steps') {
+    throw new LineError('total', line.text);
+  }
+  if (!isTotalOf(totalMs, content.items)) {
+    throw new LineError('wrongTotal', line.text);
+  }
+  return content;
+}
+
 function parseCountLine(
   { text, hasHeadingMark }: PlainLine,
   tokens: readonly Token[],
@@ -86,6 +106,10 @@ function parseCountLine(
 }
 
 function parseContent(line: PlainLine): LineContent {
+  const statedTotal = splitStatedTotal(line.text);
+  if (statedTotal) {
+    return parseTotalLine(line, statedTotal);
+  }
   const tokens = tokenize(line.text);
   if (tokens.length === 0) {
     return { type: 'blank' };

@@ -20,6 +20,8 @@ const MESSAGES = {
     'has times that may not be separate steps (VALUE). Put a comma between steps, and leave out totals.',
   total:
     'has a time that may be a step or a total (VALUE). Remove a total, or put a step’s name in quotes.',
+  wrongTotal:
+    'has a total that the steps don’t add up to (VALUE). Give them a count, or remove the total.',
   countLimit: 'has a count (VALUE) that isn’t a whole number from 1 to 99.',
   inlineScope:
     'has a count (VALUE), but it isn’t clear what repeats. Put those steps in brackets.',

@@ -47,7 +47,7 @@ const SKIP_PHRASES = [
 /** Numbers that describe a step and stay in its name. */
 const NOTES = [
   // 85%, 90-95 rpm, 20 mm
-  `${VALUES}[ -]?(?:%|°|(?:percent|rpm|spm|s/m|bpm|rpe|ftp|w|watts?|mph|kph|km/h|kgs?|lbs?|mm|cm|degrees?|incline|resistance|cadence|${RATE_UNIT})\\b)`,
+  `(?:@ ?|at )?${VALUES}[ -]?(?:%|°|(?:percent|rpm|spm|s/m|bpm|rpe|ftp|w|watts?|mph|kph|km/h|kgs?|lbs?|mm|cm|degrees?|incline|resistance|cadence|${RATE_UNIT})\\b)`,
   // 8/10
   `(?:10|\\d(?:\\.5)?)(?:${TO}(?:10|\\d))?(?:/| out of )10${NUMBER_END}`,
   // 4:30/km, 2:05 split, 6:30 pm
@@ -56,11 +56,11 @@ const NOTES = [
   `(?:${DECIMAL}k?(?:${TO}|/))?${RACE}(?: race)? (?:pace|effort|speed|split)\\b`,
   `(?:@ ?|at )\\d+k\\b`,
   // RPE 8, zone 2, @ 24
-  `(?:@|(?:at|rpe|zones?|z|level|rate|rating|cadence|rpm|spm|incline|resistance|speed|gear|effort|intensity|damper|hr)(?: of| to|:)?) ?${VALUES}(?:/10)?${NOTE_END}(?!${LENGTH_UNIT}(?! pace))(?: ${RATE_UNIT})?`,
+  `(?:@|(?:at|rpe|zones?|z|r(?=[1-4]\\d)|level|rate|rating|cadence|rpm|spm|incline|resistance|speed|gear|effort|intensity|damper|hr)(?: of| to|:| ?[<>])?) ?${VALUES}(?:/10)?${NOTE_END}(?!${LENGTH_UNIT}(?! pace))(?: ${RATE_UNIT})?`,
   // Round 2, #13
-  `(?:(?:round|set|block|part|circuit|interval|station|exercise|step|phase|session|workout|week|day) #?|#)(?:\\d+|${NUMBER_WORD})${NOTE_END}(?![-–]\\d)`,
+  `(?:(?:round|set|block|part|circuit|interval|station|exercise|step|phase|session|workout|option|week|day) #?|#)(?:\\d+|${NUMBER_WORD})${NOTE_END}(?![-–]\\d)`,
   // 90/90 stretch, figure 4, three-finger drag, 1-2 combo
-  `90[/-]90${NUMBER_END}|figure[ -](?:[48]|four|eight)\\b|(?:front|middle|back) (?:[23]|two|three)\\b${NOTE_END}`,
+  `90[/-]90${NUMBER_END}|figure[ -](?:[48]|four|eight)\\b|(?:front|middle|back|warrior) (?:[1-3]|one|two|three)\\b${NOTE_END}`,
   `(?:[1-4]|one|two|three|four)[ -](?:finger|arm|leg|hand|foot|feet|way|point|knee)[a-z]*`,
   '[1-8](?:-[1-8]){1,7} comb(?:o|ination)s?\\b',
 ];
