@@ -60,6 +60,7 @@ function createPhoneProject(directories, platform) {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
+  testSequencer: './test/support/testSequencer.js',
   projects: [
     createNodeProject('node', ['unit', 'backend', 'session'], 'browser'),
     createNodeProject('ios session', ['session'], 'ios'),

@@ -31,6 +31,8 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
+    // Precaching is a fifth of a test's CPU time. The files that test reloads and offline use allow it.
+    serviceWorkers: 'block',
     launchOptions: {
       executablePath: findChromium(),
       ignoreDefaultArgs: ['--disable-back-forward-cache'],

@@ -8,6 +8,8 @@ import {
   test,
 } from './fixtures';
 
+test.use({ serviceWorkers: 'allow' });
+
 const FIVE_MINUTES = { fields: { 'Duration minutes': '5' } };
 
 test('create and share', async ({ host }) => {

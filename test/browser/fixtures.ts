@@ -8,6 +8,9 @@ import {
 
 export { expect };
 
+const BLOCKED_WORKER_WARNING =
+  'Service Worker registration blocked by Playwright';
+
 /** Each test gets its own production server. It fails if a page logs a problem or contacts another origin. */
 export const test = base.extend({
   serverEnvironment: [{}, { option: true }],
@@ -31,6 +34,7 @@ export const test = base.extend({
           'console',
           message =>
             ['error', 'warning'].includes(message.type()) &&
+            message.text() !== BLOCKED_WORKER_WARNING &&
             problems.push(message.text()),
         );
         context.on(

@@ -10,6 +10,8 @@ import {
   test,
 } from './fixtures';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a reloaded host keeps its time, laps and code, and its guest carries on', async ({
   host,
   guest,

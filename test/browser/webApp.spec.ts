@@ -6,6 +6,8 @@ import {
   test,
 } from './fixtures';
 
+test.use({ serviceWorkers: 'allow' });
+
 test.describe(() => {
   test.use({ expectedProblem: CONNECTION_FAILURE });
 
