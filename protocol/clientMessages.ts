@@ -94,7 +94,6 @@ const clientMessageSchema = v.variant('type', [
   controlSchema,
   pingSchema,
   pongSchema,
-
   v.object({ type: v.literal('resync') }),
   v.object({ type: v.literal('rename'), displayName: displayNameSchema }),
   /** Requests an immediate `heartbeat` that echoes `t0`. Allowed before `join`. */

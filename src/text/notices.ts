@@ -19,7 +19,7 @@ const CONTROL_ANNOUNCEMENTS: Partial<Record<ControlType, string>> = {
   extend: 'added 15 seconds',
 };
 
-export const REFUSAL_CAUSES: Record<RefusalReason, string> = {
+const REFUSAL_CAUSES: Record<RefusalReason, string> = {
   locked: 'the host locked the controls',
   'not-running': 'the timer was paused',
   'lap-limit': `the limit is ${MAX_LAP_COUNT} laps`,

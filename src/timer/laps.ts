@@ -17,9 +17,9 @@ export function numberLaps<Lap extends LapTime>(
 ): (Lap & Split)[] {
   return laps
     .filter(lap => !lap.isStruck)
-    .map((lap, position, countedLaps) => ({
-      index: position + 1,
-      lapMs: lap.totalMs - (countedLaps[position - 1]?.totalMs ?? 0),
+    .map((lap, lapIndex, countedLaps) => ({
+      index: lapIndex + 1,
+      lapMs: lap.totalMs - (countedLaps[lapIndex - 1]?.totalMs ?? 0),
       ...lap,
     }));
 }

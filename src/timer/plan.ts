@@ -128,7 +128,7 @@ function compileChildren(block: Block<PhaseKind>): PlanNode[] {
 }
 
 /** The step that `skipsLastRest` omits, if `items` ends with one. */
-export function findClosingRest(
+function findClosingRest(
   items: readonly WorkoutItem<PhaseKind>[],
 ): Step<PhaseKind> | null {
   const lastItem = items[items.length - 1];

@@ -144,8 +144,8 @@ export function LapList({
       <FlashList
         data={rows}
         drawDistance={DRAW_DISTANCE}
-        // Keyed by position, so that a screen reader meets the rows in their visual order.
-        keyExtractor={(_, position) => String(position)}
+        // Keyed by index, so that a screen reader meets the rows in their visual order.
+        keyExtractor={(_, index) => String(index)}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         tabIndex={onCorrect ? undefined : 0}
         renderItem={({ item: row }) => (

@@ -33,7 +33,7 @@ const LOW_EFFORT_PATTERN =
 const EXERCISE_PATTERN =
   /\b(?:farmer|crab|bear|duck|monster|lateral|plank|wall|band|lunge|walk[ -]out|pose|hard)/i;
 
-export function findNamedKind(text: string): StepKind | undefined {
+function findNamedKind(text: string): StepKind | undefined {
   return KIND_RULES.find(({ wordPattern }) => wordPattern.test(text))?.kind;
 }
 

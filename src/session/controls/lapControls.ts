@@ -18,7 +18,7 @@ import {
 import type { SharedState } from '../sharedState';
 import type { Control, ControlEffect } from './control';
 
-export function createLap(control: Control<'lap'>, totalMs: number): RunLap {
+function createLap(control: Control<'lap'>, totalMs: number): RunLap {
   const { eventId, sentAtHostMs, author, byDeviceId, correction } = control;
   return {
     id: eventId,

@@ -17,7 +17,7 @@ import {
   type TimerView,
 } from './control';
 
-export const EXTENSION_MS = 15_000;
+const EXTENSION_MS = 15_000;
 /** This early in a phase, Previous goes to the phase before instead of restarting. */
 const PREVIOUS_PHASE_WINDOW_MS = 3000;
 

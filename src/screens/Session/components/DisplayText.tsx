@@ -8,6 +8,7 @@ interface DisplayTextProps extends TextProps {
 }
 
 export const MIN_DISPLAY_FONT_SIZE = 12;
+export const LINE_HEIGHT_EM = 1.2;
 
 /** Heavy text sized by the space around it rather than by the user's font scale. It keeps its height when empty. */
 export function DisplayText({
@@ -17,7 +18,7 @@ export function DisplayText({
   ...textProps
 }: DisplayTextProps): ReactNode {
   const fontSize = Math.max(MIN_DISPLAY_FONT_SIZE, Math.round(size));
-  const lineHeight = Math.round(fontSize * 1.2);
+  const lineHeight = Math.round(fontSize * LINE_HEIGHT_EM);
   return (
     <Text
       allowFontScaling={false}

@@ -4,11 +4,11 @@ import { defineStyles } from '../../../hooks/usePalette';
 
 export const useStyles = defineStyles(() => ({
   card: { flexGrow: 1, borderRadius: RADII.panel },
-  ringArea: { flexGrow: 1, minHeight: 176 },
+  ringArea: { flexGrow: 1, minHeight: 164 },
   layer: {
     ...StyleSheet.absoluteFillObject,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  exercise: { marginHorizontal: 16, marginBottom: 16, textAlign: 'center' },
+  exercise: { marginHorizontal: 16, marginBottom: 12, textAlign: 'center' },
 }));

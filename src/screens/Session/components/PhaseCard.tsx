@@ -13,7 +13,8 @@ import { MainTime } from './MainTime';
 import { useStyles } from './PhaseCard.styles';
 import { ProgressRing } from './ProgressRing';
 
-const RING_PADDING = 14;
+/** Of the card's shorter side. */
+const RING_SIZE_FRACTION = 0.91;
 
 /** The timer card of the modes that count down: the phase's colour, its ring and its time. */
 export function PhaseCard({ snapshot, readout }: SessionViewProps): ReactNode {
@@ -26,7 +27,7 @@ export function PhaseCard({ snapshot, readout }: SessionViewProps): ReactNode {
   const { plan, phase } = readout;
   const status = getDisplayedStatus(snapshot, readout.status);
   const { fill, foreground } = getPhaseColors(phase);
-  const ringSize = Math.max(0, Math.min(width, height) - 2 * RING_PADDING);
+  const ringSize = Math.min(width, height) * RING_SIZE_FRACTION;
   const exerciseSize = Math.min(width * 0.08, windowHeight * 0.055);
   const caption = [
     describePosition(phase),

@@ -56,7 +56,7 @@ export function StandardView({
     <PhaseCard {...viewProps} />
   );
   const controls = isCountUp ? (
-    <RaceControls {...viewProps} />
+    <RaceControls {...viewProps} hasTwoColumns={hasTwoColumns} />
   ) : (
     <PhaseControls {...viewProps} />
   );

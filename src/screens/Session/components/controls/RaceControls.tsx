@@ -12,14 +12,23 @@ import { useStyles } from './RaceControls.styles';
 import { useLapControl } from './useLapControl';
 
 const MAX_PAD_HEIGHT = 190;
+/** Of the window's height. In one column the pad shares it with the lap list. */
+const PAD_HEIGHT_FRACTIONS = { twoColumns: 0.3, short: 0.13, tall: 0.17 };
 
 /** The controls of the modes that count up. Lap is the large pad under the thumb. */
-export function RaceControls(viewProps: SessionViewProps): ReactNode {
+export function RaceControls({
+  hasTwoColumns,
+  ...viewProps
+}: SessionViewProps & { hasTwoColumns: boolean }): ReactNode {
   const styles = useStyles();
   const isShort = useIsShortWindow();
   const { height } = useWindowDimensions();
   const lapProps = useLapControl(viewProps);
-  const padHeight = Math.min(MAX_PAD_HEIGHT, height * (isShort ? 0.13 : 0.17));
+  const columnSize = isShort ? 'short' : 'tall';
+  const padHeight = Math.min(
+    MAX_PAD_HEIGHT,
+    height * PAD_HEIGHT_FRACTIONS[hasTwoColumns ? 'twoColumns' : columnSize],
+  );
   return (
     <View style={styles.controls}>
       <ToastSlot />

@@ -1,7 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View, type TextProps } from 'react-native';
 import { useMeasuredSize } from '../../../../hooks/useMeasuredSize';
-import { DisplayText, MIN_DISPLAY_FONT_SIZE } from '../DisplayText';
+import {
+  DisplayText,
+  LINE_HEIGHT_EM,
+  MIN_DISPLAY_FONT_SIZE,
+} from '../DisplayText';
 import { useStyles } from './FittedText.styles';
 
 interface FittedTextProps extends Omit<TextProps, 'children'> {
@@ -12,7 +16,6 @@ interface FittedTextProps extends Omit<TextProps, 'children'> {
   color: string;
 }
 
-const LINE_HEIGHT_EM = 1.2;
 /** Slightly above the mean advance of Inter ExtraBold. */
 const LETTER_WIDTH_EM = 0.64;
 const SHRINK_FACTOR = 0.9;

@@ -28,6 +28,8 @@ export function WallFooter({
   const { mode } = state.run.setup;
   const totalText = mode === 'interval' ? formatRemaining(plan.totalMs) : '';
   const valueSize = 7 * unit;
+  const valueHeight = Math.max(44, 9 * unit);
+  const totalWidth = valueSize * estimateTimeWidthEm(totalText);
 
   return (
     <View style={[styles.row, { gap: 4 * unit }]}>
@@ -40,15 +42,13 @@ export function WallFooter({
               </DisplayText>
               <FittedText
                 text={phase ? describeNextPhase(plan, phase) : totalText}
-                height={Math.max(44, 9 * unit)}
+                height={valueHeight}
                 maxSize={valueSize}
                 color={color}
               />
             </View>
             {mode === 'interval' && phase && (
-              <View
-                style={{ minWidth: valueSize * estimateTimeWidthEm(totalText) }}
-              >
+              <View style={{ minWidth: totalWidth }}>
                 <DisplayText
                   size={3.5 * unit}
                   color={color}
@@ -59,10 +59,7 @@ export function WallFooter({
                 <View
                   style={[
                     styles.value,
-                    {
-                      height: Math.max(44, 9 * unit),
-                      width: valueSize * estimateTimeWidthEm(totalText),
-                    },
+                    { height: valueHeight, width: totalWidth },
                   ]}
                 >
                   <TotalLeft
