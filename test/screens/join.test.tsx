@@ -48,6 +48,19 @@ test('a link that arrives during a hosted run asks first, then joins', async () 
   expect(screen.getByText('Stopwatch')).toBeOnTheScreen();
 });
 
+test('the link of an ended session says that it may have ended', async () => {
+  const { simulation, host } = await startPair(STOPWATCH);
+  const initialUrl = `sametick://join/${host.state.code}`;
+  host.commands.endSession();
+  await simulation.advanceTime(1000);
+  const app = await renderApp({ simulation, initialUrl });
+  await app.advanceTime(8500);
+  expect(
+    screen.getByText('Session not found or host offline'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/may have ended/)).toBeOnTheScreen();
+});
+
 test('joining offline shows "No connection"', async () => {
   const app = await renderApp();
   app.platform.link.goOffline();
