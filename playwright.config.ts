@@ -21,6 +21,7 @@ export default defineConfig({
     { name: 'behaviour', testDir: 'test/browser' },
     { name: 'matrix', testDir: 'test/matrix' },
     { name: 'engines', testDir: 'test/engines' },
+    { name: 'devServer', testDir: 'test/devServer' },
   ],
   workers: '100%',
   fullyParallel: true,

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { expect, test } from '@playwright/test';
+import { startSharedSession } from '../browser/fixtures';
 import { AppPage } from '../support/appPage';
 import { findFreePort, waitUntil } from '../support/processes';
-import { startSharedSession } from './fixtures';
 
 test.describe.configure({ mode: 'serial', timeout: 240_000 });
 test.use({ actionTimeout: 120_000 });
