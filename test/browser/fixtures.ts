@@ -8,8 +8,9 @@ import {
 
 export { expect };
 
-const BLOCKED_WORKER_WARNING =
-  'Service Worker registration blocked by Playwright';
+/** Playwright's own notice, and Chromium's when a page unloads while its socket is connecting. */
+const HARMLESS_WARNING =
+  /registration blocked by Playwright|closed before the connection is established/;
 
 /** Each test gets its own production server. It fails if a page logs a problem or contacts another origin. */
 export const test = base.extend({
@@ -34,7 +35,7 @@ export const test = base.extend({
           'console',
           message =>
             ['error', 'warning'].includes(message.type()) &&
-            message.text() !== BLOCKED_WORKER_WARNING &&
+            !HARMLESS_WARNING.test(message.text()) &&
             problems.push(message.text()),
         );
         context.on(
