@@ -4,11 +4,15 @@ import { findNextLine, listItems, takeLines, type Line } from './lines';
 import { parseLine } from './parseLine';
 import { findToken, tokenize } from './tokens';
 
-/** As "Norwegian 4x4" above a warm-up, which no step precedes. */
+/** 4x4, 30/30 or 10-20-30. A single number may count repetitions. */
+const INTERVAL_NOTATION_PATTERN = /\d ?[x×/] ?\d|\d-\d+-\d/i;
+
+/** As "Norwegian 4x4" above a warm-up. */
 function isTitleAboveWarmup(lines: readonly Line[], title: Line): boolean {
   return (
     !title.isListItem &&
-    !findToken(tokenize(title.text), 'duration', 'instruction') &&
+    INTERVAL_NOTATION_PATTERN.test(title.text) &&
+    !findToken(tokenize(title.text), 'duration', 'distance', 'instruction') &&
     findSectionKind(findNextLine(lines, 0)?.text ?? '') === 'warmup'
   );
 }

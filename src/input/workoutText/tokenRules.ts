@@ -56,7 +56,7 @@ const NOTES = [
   `(?:${DECIMAL}k?(?:${TO}|/))?${RACE}(?: race)? (?:pace|effort|speed|split)\\b`,
   `(?:@ ?|at )\\d+k\\b`,
   // RPE 8, zone 2, @ 24
-  `(?:@|(?:at|rpe|zones?|z|r(?=[1-4]\\d)|level|rate|rating|cadence|rpm|spm|incline|resistance|speed|gear|effort|intensity|damper|hr)(?: of| to|:| ?[<>])?) ?${VALUES}(?:/10)?${NOTE_END}(?!${LENGTH_UNIT}(?! pace))(?: ${RATE_UNIT})?`,
+  `(?:@|(?:at|rpe|zones?|z|level|rate|rating|cadence|rpm|spm|incline|resistance|speed|gear|effort|intensity|damper|hr)(?: of| to|:| ?[<>])?) ?${VALUES}(?:/10)?${NOTE_END}(?!${LENGTH_UNIT}(?! pace))(?: ${RATE_UNIT})?`,
   // Round 2, #13
   `(?:(?:round|set|block|part|circuit|interval|station|exercise|step|phase|session|workout|option|week|day) #?|#)(?:\\d+|${NUMBER_WORD})${NOTE_END}(?![-–]\\d)`,
   // 90/90 stretch, figure 4, three-finger drag, 1-2 combo
@@ -87,6 +87,8 @@ const INSTRUCTIONS = [
   `(?:(?:at|in|within|after|before|first|last|final|or|to|by|least|than|under|over|add|alternating) (?:the |an? )?|[@<>] ?)${DURATION}`,
   '(?:half an?|an?|another|few|several) (?:minutes?|mins?|hour|seconds)\\b',
   'and a half\\b',
+  // r90s is a rest. From 30 up, r30 may be one too, rather than a stroke rate.
+  `r${DURATION}|r(?:[3-9]\\d|\\d{3})\\b`,
 ];
 
 const RULE_SOURCES: [TokenType, string[]][] = [
