@@ -4,6 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { PillButton } from '../../../../components/PillButton';
 import { ToastSlot } from '../../../../components/toasts/ToastSlot';
 import { CONTROL_LABELS } from '../../../../constants/labels';
+import { MIN_TOUCH_SIZE } from '../../../../constants/theme';
+import { clampValue } from '../../../../timer/clock/statistics';
 import type { SessionViewProps } from '../../sessionViewProps';
 import { useIsShortWindow } from '../../useIsShortWindow';
 import { LockedNote } from './LockedNote';
@@ -12,8 +14,8 @@ import { useStyles } from './RaceControls.styles';
 import { useLapControl } from './useLapControl';
 
 const MAX_PAD_HEIGHT = 190;
-/** Of the window's height. In one column the pad shares it with the lap list. */
-const PAD_HEIGHT_FRACTIONS = { twoColumns: 0.3, short: 0.13, tall: 0.17 };
+/** In two columns, the pad gets what the header, the time and the buttons leave. */
+const TWO_COLUMN_RESERVED_HEIGHT = 280;
 
 /** The controls of the modes that count up. Lap is the large pad under the thumb. */
 export function RaceControls({
@@ -24,10 +26,13 @@ export function RaceControls({
   const isShort = useIsShortWindow();
   const { height } = useWindowDimensions();
   const lapProps = useLapControl(viewProps);
-  const columnSize = isShort ? 'short' : 'tall';
-  const padHeight = Math.min(
+  const heightFraction = isShort ? 0.13 : 0.17;
+  const padHeight = clampValue(
+    hasTwoColumns
+      ? height - TWO_COLUMN_RESERVED_HEIGHT
+      : height * heightFraction,
+    MIN_TOUCH_SIZE,
     MAX_PAD_HEIGHT,
-    height * PAD_HEIGHT_FRACTIONS[hasTwoColumns ? 'twoColumns' : columnSize],
   );
   return (
     <View style={styles.controls}>
